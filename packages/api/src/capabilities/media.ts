@@ -1,0 +1,1 @@
+export type MediaCapabilities = Record<never, never>;

@@ -1,0 +1,171 @@
+import {
+	type ConnectionHealth,
+	type Host,
+	initialConnectionHealth,
+	type NetworkState,
+} from "@palmrack/models";
+import { noop, union } from "es-toolkit";
+import type { ServiceStatus } from "../service-definition";
+import { ServiceError } from "../service-error";
+import { type HostPolicy, orderHosts } from "./order-hosts";
+import { raceHosts } from "./race-hosts";
+
+const FIRST_CHOICE_RECHECK_MS = 60_000;
+
+export interface HostSelection {
+	host: Host;
+	status: ServiceStatus;
+	isFirstChoice: boolean;
+	selectedAt: number;
+}
+
+export interface HostSelectorOptions {
+	connection: HostPolicy;
+	getNetworkState(): Promise<NetworkState>;
+	/** The last value passed to `onHealthChange`, so a rejected password stays blocked after a restart. */
+	health?: ConnectionHealth;
+	onHealthChange?(health: ConnectionHealth): void;
+}
+
+type StatusProbe = (
+	host: Host,
+	signal: AbortSignal,
+	network: NetworkState,
+) => Promise<ServiceStatus>;
+
+/** Tracks which host of a connection answers. It runs no timer: calls drive every probe. */
+export class HostSelector {
+	private readonly options: HostSelectorOptions;
+	private readonly probe: StatusProbe;
+	private health: ConnectionHealth;
+	private selection?: HostSelection;
+	private pendingSelection?: Promise<HostSelection>;
+	private networkController = new AbortController();
+
+	constructor(options: HostSelectorOptions, probe: StatusProbe) {
+		this.options = options;
+		this.probe = probe;
+		this.health = options.health ?? initialConnectionHealth;
+	}
+
+	/** Aborts at the next network change. */
+	get networkSignal(): AbortSignal {
+		return this.networkController.signal;
+	}
+
+	/** Returns the active host, selecting one first when there is none. */
+	async getSelection(): Promise<HostSelection> {
+		if (!this.selection) {
+			return this.selectHost();
+		}
+		if (
+			!this.selection.isFirstChoice &&
+			Date.now() - this.selection.selectedAt >= FIRST_CHOICE_RECHECK_MS
+		) {
+			this.selectHostInBackground();
+		}
+		return this.selection;
+	}
+
+	/** Probes the hosts. Concurrent callers share one selection. */
+	selectHost(): Promise<HostSelection> {
+		this.pendingSelection ??= this.runSelection();
+		return this.pendingSelection;
+	}
+
+	/** The outcome is reported through `onHealthChange`. */
+	selectHostInBackground(): void {
+		this.selectHost().catch(noop);
+	}
+
+	/** Discards the active host and the probes in flight. */
+	handleNetworkChange(): void {
+		const previousController = this.networkController;
+		this.networkController = new AbortController();
+		this.selection = undefined;
+		this.pendingSelection = undefined;
+		previousController.abort();
+	}
+
+	/** Throws `authentication` when `host` has rejected the password. */
+	assertLoginAllowed(host: Host): void {
+		if (this.health.rejectedHosts.includes(host)) {
+			const { lastError } = this.health;
+			throw new ServiceError(
+				"authentication",
+				lastError?.code === "authentication" ? lastError : {},
+			);
+		}
+	}
+
+	blockLogin(host: Host): void {
+		this.updateHealth({
+			rejectedHosts: union(this.health.rejectedHosts, [host]),
+		});
+	}
+
+	unblockLogins(): void {
+		this.updateHealth({ rejectedHosts: [] });
+	}
+
+	private async runSelection(): Promise<HostSelection> {
+		const { networkSignal } = this;
+		const [outcome] = await Promise.allSettled([
+			this.probeHosts(networkSignal),
+		]);
+		if (networkSignal.aborted) {
+			return this.getSelection();
+		}
+		this.pendingSelection = undefined;
+		if (outcome.status === "rejected") {
+			this.recordFailure(outcome.reason);
+			throw outcome.reason;
+		}
+		this.recordSelection(outcome.value);
+		return outcome.value;
+	}
+
+	private async probeHosts(networkSignal: AbortSignal): Promise<HostSelection> {
+		const network = await this.options.getNetworkState();
+		const hosts = orderHosts(this.options.connection, network);
+		const probeHost = async (host: Host, signal: AbortSignal) => {
+			this.assertLoginAllowed(host);
+			return this.probe(host, signal, network);
+		};
+		const { host, result } = await raceHosts(hosts, probeHost, networkSignal);
+		return {
+			host,
+			status: result,
+			isFirstChoice: host === hosts[0],
+			selectedAt: Date.now(),
+		};
+	}
+
+	private recordSelection(selection: HostSelection): void {
+		this.selection = selection;
+		this.updateHealth({
+			activeHost: selection.host,
+			version: selection.status.version,
+			lastOkAt: selection.selectedAt,
+			lastError: undefined,
+			offlineSince: undefined,
+		});
+	}
+
+	private recordFailure(error: unknown): void {
+		this.selection = undefined;
+		this.updateHealth({
+			activeHost: "none",
+			lastError:
+				error instanceof ServiceError
+					? error.toFailure()
+					: { code: "unexpectedResponse" },
+			offlineSince: this.health.offlineSince ?? Date.now(),
+		});
+	}
+
+	private updateHealth(changes: Partial<ConnectionHealth>): void {
+		this.health = { ...this.health, ...changes };
+		this.options.onHealthChange?.(this.health);
+	}
+}

@@ -1,0 +1,98 @@
+import { mapKeys } from "es-toolkit";
+import { ServiceError } from "../service-error";
+import { CookieJar } from "./cookie-jar";
+import { appendQuery } from "./encoding";
+import { type HostConfig, redactSecrets } from "./host-config";
+import {
+	findRedirectedBaseUrl,
+	MAX_REDIRECT_COUNT,
+	REDIRECT_STATUSES,
+	resolveRedirect,
+} from "./redirect";
+import type { ServiceRequest } from "./service-request";
+import {
+	createServiceResponse,
+	type ServiceResponse,
+} from "./service-response";
+import type { HttpTransport, TransportRequest } from "./transport";
+
+export type ChannelRequest = ServiceRequest &
+	Pick<TransportRequest, "signal" | "onHeaders">;
+
+/** Sends requests to one host, with its custom headers, cookies and redirect rules. */
+export class HostChannel {
+	private readonly config: HostConfig;
+	private readonly transport: HttpTransport;
+	private readonly cookieJar = new CookieJar();
+	/** Follows a redirect that moves the whole service, so later requests skip that hop. */
+	private baseUrl: string;
+
+	constructor(config: HostConfig, transport: HttpTransport) {
+		this.config = config;
+		this.transport = transport;
+		this.baseUrl = config.baseUrl;
+	}
+
+	resetBaseUrl(): void {
+		this.baseUrl = this.config.baseUrl;
+	}
+
+	async send(request: ChannelRequest): Promise<ServiceResponse> {
+		const cookie = this.cookieJar.getHeader(this.config.headers.cookie);
+		const headers = {
+			...this.config.headers,
+			...(cookie && { cookie }),
+			...request.headers,
+		};
+		const response = await this.sendAnonymously({ ...request, headers });
+		this.cookieJar.storeCookies(response.headers["set-cookie"]);
+		return response;
+	}
+
+	/** Sends `request` without custom headers or cookies. */
+	async sendAnonymously({
+		path,
+		query,
+		method,
+		body,
+		headers,
+		signal,
+		onHeaders,
+	}: ChannelRequest): Promise<ServiceResponse> {
+		const allHeaders: Record<string, string> = {
+			accept: "application/json",
+			...(body && { "content-type": body.contentType }),
+			...headers,
+		};
+		let url = this.baseUrl + appendQuery(path, query);
+		let baseUrl: string | undefined;
+		for (
+			let redirectCount = 0;
+			redirectCount <= MAX_REDIRECT_COUNT;
+			redirectCount++
+		) {
+			const response = await this.transport.send({
+				url,
+				method: method ?? (body ? "POST" : "GET"),
+				headers: mapKeys(allHeaders, (_value, name) => name.toLowerCase()),
+				body: body?.content,
+				allowSelfSigned: this.config.allowSelfSigned,
+				signal,
+				onHeaders,
+			});
+			if (response.status === 303) {
+				throw new ServiceError("redirect", { status: response.status });
+			}
+			if (!REDIRECT_STATUSES.includes(response.status)) {
+				this.baseUrl = baseUrl ?? this.baseUrl;
+				return createServiceResponse(response, (text) =>
+					redactSecrets(this.config, text),
+				);
+			}
+			const target = resolveRedirect(url, response.headers.location);
+			baseUrl = findRedirectedBaseUrl(target, path);
+			url = target.href;
+		}
+		throw new ServiceError("redirect");
+	}
+}

@@ -1,0 +1,57 @@
+import * as v from "valibot";
+import type { ServiceError } from "../service-error";
+import { lenient, type ServiceResponse } from "./service-response";
+
+const errorBodySchema = v.object({
+	errorMessage: lenient(v.string()),
+	message: lenient(v.string()),
+	error: lenient(v.string()),
+	title: lenient(v.string()),
+});
+
+function isHtmlPage(response: ServiceResponse): boolean {
+	// Several services label plain text such as "OK" as HTML, so the body is checked too.
+	return (
+		response.headers["content-type"]?.includes("text/html") === true &&
+		response.getText().trimStart().startsWith("<")
+	);
+}
+
+function readJsonMessage(json: unknown): string | undefined {
+	if (typeof json === "string") {
+		return json;
+	}
+	if (Array.isArray(json)) {
+		return json.map(readJsonMessage).filter(Boolean).join(" ");
+	}
+	const { success, output } = v.safeParse(errorBodySchema, json);
+	return success
+		? output.errorMessage || output.message || output.error || output.title
+		: undefined;
+}
+
+/** Returns the message in an error body: a JSON message field, an HTML title or plain text. */
+export function readErrorMessage(
+	response: ServiceResponse,
+): string | undefined {
+	if (response.getJson() !== undefined) {
+		return readJsonMessage(response.getJson());
+	}
+	const text = response.getText().trim();
+	return /^[<{]/.test(text) ? /<title>([^<]*)/i.exec(text)?.[1] : text;
+}
+
+/** The error mapping that applies to every kind, after the kind's own. */
+export function mapCommonError(
+	response: ServiceResponse,
+): ServiceError | undefined {
+	if (response.status === 401) {
+		return response.toError("authentication");
+	}
+	if (response.status < 200 || response.status >= 300) {
+		return response.toError("http", { detail: readErrorMessage(response) });
+	}
+	return isHtmlPage(response)
+		? response.toError("unexpectedResponse", { reason: "signInPage" })
+		: undefined;
+}

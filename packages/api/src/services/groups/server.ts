@@ -1,0 +1,3 @@
+import type { HttpServiceDefinition } from "../../service-definition";
+
+export const serverDefinitions: HttpServiceDefinition[] = [];

@@ -1,0 +1,3 @@
+export * from "./format-number";
+export * from "./format-time";
+export * from "./text";
