@@ -1,0 +1,4 @@
+import { afterEach } from "vitest";
+import { stopServers } from "./test-server";
+
+afterEach(stopServers);
