@@ -1,0 +1,103 @@
+import type { ArtworkRef } from "../artwork";
+import type { LibraryExternalIds } from "./items";
+
+export interface LookupResult extends LibraryExternalIds {
+	/** The external id, because a title has no manager id until it is added. */
+	id: string;
+	/** Set when the library already holds the title. */
+	libraryItemId?: string;
+	title: string;
+	year?: number;
+	/** The network, the studio, or the note that distinguishes artists of one name. */
+	disambiguation?: string;
+	overview?: string;
+	poster?: ArtworkRef;
+}
+
+export interface LibraryProfile {
+	id: string;
+	name: string;
+}
+
+export interface LibraryRootFolder {
+	path: string;
+	freeBytes?: number;
+}
+
+export type MonitorOption =
+	| "all"
+	| "future"
+	| "missing"
+	| "existing"
+	| "pilot"
+	| "firstSeason"
+	| "lastSeason"
+	| "first"
+	| "latest"
+	| "movieOnly"
+	| "movieAndCollection"
+	| "none";
+
+export interface AddMediaOptions {
+	qualityProfiles: LibraryProfile[];
+	rootFolders: LibraryRootFolder[];
+	/** Only a music library has these. */
+	metadataProfiles?: LibraryProfile[];
+	monitorOptions: MonitorOption[];
+}
+
+export interface AddMediaChoices {
+	qualityProfileId: string;
+	rootFolderPath: string;
+	metadataProfileId?: string;
+	monitorOption: MonitorOption;
+	shouldSearch: boolean;
+}
+
+/**
+ * Keeps each of `preferredChoices` that the server still offers, and otherwise takes
+ * the first option. Returns undefined when the server lacks a profile or a root folder.
+ */
+export function resolveAddMediaChoices(
+	{
+		qualityProfiles,
+		rootFolders,
+		metadataProfiles = [],
+		monitorOptions,
+	}: AddMediaOptions,
+	preferredChoices: Partial<AddMediaChoices>,
+): AddMediaChoices | undefined {
+	const qualityProfile = findOrFirst(
+		qualityProfiles,
+		({ id }) => id === preferredChoices.qualityProfileId,
+	);
+	const rootFolder = findOrFirst(
+		rootFolders,
+		({ path }) => path === preferredChoices.rootFolderPath,
+	);
+	const metadataProfile = findOrFirst(
+		metadataProfiles,
+		({ id }) => id === preferredChoices.metadataProfileId,
+	);
+	const monitorOption = findOrFirst(
+		monitorOptions,
+		(option) => option === preferredChoices.monitorOption,
+	);
+	if (!qualityProfile || !rootFolder || !monitorOption) {
+		return undefined;
+	}
+	return {
+		qualityProfileId: qualityProfile.id,
+		rootFolderPath: rootFolder.path,
+		metadataProfileId: metadataProfile?.id,
+		monitorOption,
+		shouldSearch: preferredChoices.shouldSearch ?? true,
+	};
+}
+
+function findOrFirst<Option>(
+	options: Option[],
+	predicate: (option: Option) => boolean,
+): Option | undefined {
+	return options.find(predicate) ?? options[0];
+}

@@ -1,0 +1,117 @@
+import { normalizeSearchText } from "@palmrack/utils";
+import { getFileStatus } from "./file-status";
+import type { LibraryItem } from "./items";
+
+const NON_LETTER_PREFIX = "#";
+
+export const libraryFilters = [
+	"all",
+	"monitored",
+	"unmonitored",
+	"missing",
+	"downloaded",
+] as const;
+export type LibraryFilter = (typeof libraryFilters)[number];
+
+export const librarySortFields = [
+	"title",
+	"year",
+	"addedAt",
+	"sizeBytes",
+] as const;
+export type LibrarySortField = (typeof librarySortFields)[number];
+
+export interface LibrarySort {
+	field: LibrarySortField;
+	isDescending: boolean;
+}
+
+export interface LetterIndexEntry {
+	letter: string;
+	/** Index of the first item under `letter`. */
+	itemIndex: number;
+}
+
+const filterPredicates: Record<LibraryFilter, (item: LibraryItem) => boolean> =
+	{
+		all: () => true,
+		monitored: (item) => item.isMonitored,
+		unmonitored: (item) => !item.isMonitored,
+		missing: (item) => item.isMonitored && item.fileCount < item.expectedCount,
+		downloaded: (item) => getFileStatus(item) === "downloaded",
+	};
+
+/** `sortTitle` is the manager's form of `title`, without a leading article. */
+export function createLibraryKeys(
+	title: string,
+	sortTitle?: string,
+): Pick<LibraryItem, "searchKey" | "sortKey"> {
+	const key = normalizeSearchText(sortTitle || title).replace(
+		/^[\s"'(.[¡¿]+/,
+		"",
+	);
+	return {
+		searchKey: normalizeSearchText(title),
+		// The prefix keeps digits and other scripts in one section, before "a".
+		sortKey: /^[a-z]/.test(key) ? key : NON_LETTER_PREFIX + key,
+	};
+}
+
+function compareSortKeys(left: LibraryItem, right: LibraryItem): number {
+	if (left.sortKey === right.sortKey) {
+		return 0;
+	}
+	return left.sortKey < right.sortKey ? -1 : 1;
+}
+
+/** Returns the order in which a library list is stored. */
+export function sortItemsByTitle(items: LibraryItem[]): LibraryItem[] {
+	return [...items].sort(compareSortKeys);
+}
+
+/** `items` must be in title order, which then also breaks ties. */
+export function sortLibraryItems(
+	items: LibraryItem[],
+	{ field, isDescending }: LibrarySort,
+): LibraryItem[] {
+	if (field === "title") {
+		return isDescending ? [...items].reverse() : items;
+	}
+	const sign = isDescending ? -1 : 1;
+	return [...items].sort(
+		(left, right) => sign * ((left[field] ?? 0) - (right[field] ?? 0)),
+	);
+}
+
+export function filterLibraryItems(
+	items: LibraryItem[],
+	filter: LibraryFilter,
+): LibraryItem[] {
+	return items.filter(filterPredicates[filter]);
+}
+
+/** Returns the items whose title contains every word of `term`, ignoring case and accents. */
+export function searchLibraryItems(
+	items: LibraryItem[],
+	term: string,
+): LibraryItem[] {
+	const words = normalizeSearchText(term).split(/\s+/).filter(Boolean);
+	return words.reduce(
+		(matches, word) => matches.filter((item) => item.searchKey.includes(word)),
+		items,
+	);
+}
+
+/** `items` must be in title order, ascending or descending. */
+export function createLetterIndex(items: LibraryItem[]): LetterIndexEntry[] {
+	const entries: LetterIndexEntry[] = [];
+	let previousInitial = "";
+	items.forEach((item, itemIndex) => {
+		const initial = item.sortKey.charAt(0);
+		if (initial !== previousInitial) {
+			entries.push({ letter: initial.toUpperCase(), itemIndex });
+			previousInitial = initial;
+		}
+	});
+	return entries;
+}
