@@ -21,6 +21,7 @@ export const serviceFailureSchema = v.object({
 			"identityMismatch",
 			"invalidAddress",
 			"headerConflict",
+			"hostNotAllowed",
 			"banned",
 			"forbidden",
 			"duplicate",

@@ -1,1 +1,3 @@
-export const downloadsFakes = {};
+import { createSabnzbdFake } from "../sabnzbd";
+
+export const downloadsFakes = { sabnzbd: createSabnzbdFake };

@@ -1,3 +1,6 @@
 import type { HttpServiceDefinition } from "../../service-definition";
+import { sabnzbdDefinition } from "../sabnzbd";
 
-export const downloadsDefinitions: HttpServiceDefinition[] = [];
+export const downloadsDefinitions: HttpServiceDefinition[] = [
+	sabnzbdDefinition,
+];
