@@ -43,6 +43,7 @@ export interface NasArray {
 	/** A missing disk is absent from the disk list, so only this count reveals it. */
 	missingDiskCount: number;
 	disabledDiskCount: number;
+	/** Disks that await a rebuild. Excludes the disabled ones. */
 	invalidDiskCount: number;
 	/** Undefined for an array without a parity disk. */
 	parity?: ParityState;
@@ -69,7 +70,6 @@ export interface NasDisk {
 	criticalUsage?: number;
 	/** Undefined in standby. */
 	temperatureCelsius?: number;
-	isRotational?: boolean;
 	isStandby?: boolean;
 	errorCount: number;
 }

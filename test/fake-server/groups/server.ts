@@ -1,1 +1,4 @@
-export const serverFakes = {};
+import { createTdarrFake } from "../tdarr";
+import { createUnraidFake } from "../unraid";
+
+export const serverFakes = { unraid: createUnraidFake, tdarr: createTdarrFake };

@@ -8,6 +8,11 @@ import type {
 } from "@palmrack/models";
 import type { ReadOptions } from "../http/service-request";
 
+export interface TranscodeFileQuery {
+	filter: TranscodeFileFilter;
+	cursor?: number;
+}
+
 export interface TranscodesCapability {
 	listNodes(options?: ReadOptions): Promise<TranscodeNodeList>;
 	pauseNode(nodeId: string): Promise<void>;
@@ -16,7 +21,7 @@ export interface TranscodesCapability {
 	setAllNodesPaused(isPaused: boolean): Promise<void>;
 	cancelJob(nodeId: string, workerId: string): Promise<void>;
 	listFiles(
-		query: { filter: TranscodeFileFilter; cursor?: number },
+		query: TranscodeFileQuery,
 		options?: ReadOptions,
 	): Promise<Page<TranscodeFile>>;
 	getStatistics(options?: ReadOptions): Promise<TranscodeStatistics>;

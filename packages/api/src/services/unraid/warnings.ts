@@ -1,0 +1,75 @@
+import type { List, NasWarning } from "@palmrack/models";
+import * as v from "valibot";
+import type { HttpClient, ReadOptions } from "../../http/service-request";
+import { lenient, parseRows, rowsSchema } from "../../http/service-response";
+import { sendMutation, sendQuery } from "./graphql";
+import { timestampSchema } from "./scalars";
+
+// One list for each importance, so that recent notices cannot displace an older alert.
+const WARNINGS_QUERY = `query Warnings {
+	notifications {
+		alerts: list(filter: { type: UNREAD, importance: ALERT, offset: 0, limit: 50 }) { ...Fields }
+		warnings: list(filter: { type: UNREAD, importance: WARNING, offset: 0, limit: 50 }) { ...Fields }
+		notices: list(filter: { type: UNREAD, importance: INFO, offset: 0, limit: 10 }) { ...Fields }
+	}
+}
+fragment Fields on Notification { id title subject description importance timestamp }`;
+const DISMISS_MUTATION =
+	"mutation DismissWarning($id: PrefixedID!) { archiveNotification(id: $id) { id } }";
+
+/** Matches the "Warning [TOWER] - " that Unraid's own scripts put before a subject. */
+const SUBJECT_PREFIX_PATTERN = /^(Notice|Warning|Alert) \[[^\]]*\] - /;
+
+const SEVERITIES: Record<string, NasWarning["severity"]> = {
+	ALERT: "error",
+	WARNING: "warning",
+	INFO: "notice",
+};
+
+const warningsSchema = v.object({
+	notifications: v.object({
+		alerts: rowsSchema,
+		warnings: rowsSchema,
+		notices: rowsSchema,
+	}),
+});
+const textSchema = v.fallback(v.string(), "");
+const notificationSchema = v.object({
+	id: v.string(),
+	title: textSchema,
+	subject: textSchema,
+	description: textSchema,
+	importance: textSchema,
+	timestamp: lenient(timestampSchema),
+});
+
+export async function listWarnings(
+	http: HttpClient,
+	options?: ReadOptions,
+): Promise<List<NasWarning>> {
+	const { notifications } = await sendQuery(
+		http,
+		WARNINGS_QUERY,
+		warningsSchema,
+		options,
+	);
+	const { alerts, warnings, notices } = notifications;
+	return parseRows(
+		[...alerts, ...warnings, ...notices],
+		notificationSchema,
+		(row) => ({
+			id: row.id,
+			severity: SEVERITIES[row.importance] ?? "warning",
+			title: row.subject.replace(SUBJECT_PREFIX_PATTERN, "") || row.title,
+			description: row.description || undefined,
+			createdAt: row.timestamp,
+		}),
+	);
+}
+
+export function dismissWarning(
+	http: HttpClient,
+	warningId: string,
+): Promise<void> {
+	return sendMutation(http, DISMISS_MUTATION, { id: warningId });
+}
