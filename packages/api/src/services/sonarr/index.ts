@@ -1,0 +1,10 @@
+import { defineLibraryManager } from "../servarr/library";
+import { sonarrDialect } from "./dialect";
+
+export const sonarrDefinition = defineLibraryManager({
+	kind: "sonarr",
+	displayName: "Sonarr",
+	defaultPort: 8989,
+	apiPath: "/api/v3",
+	dialect: sonarrDialect,
+});
