@@ -1,1 +1,105 @@
-export {};
+import type { ArtworkRef } from "./artwork";
+import type { Connection } from "./connection";
+import type { ServiceKind } from "./service-kind";
+
+export const subtitleMediaTypes = ["series", "movie"] as const;
+export type SubtitleMediaType = (typeof subtitleMediaTypes)[number];
+
+/** Addresses a movie or an episode by the library manager's ids. */
+export interface SubtitleTarget {
+	mediaType: SubtitleMediaType;
+	itemId: string;
+	episodeId?: string;
+}
+
+export interface SubtitleSubject {
+	target: SubtitleTarget;
+	/** The title of the series or movie. */
+	title: string;
+	episodeTitle?: string;
+	seasonNumber?: number;
+	episodeNumber?: number;
+	/** A path on the library manager, not on the subtitle manager. See `findSubtitleLibrary`. */
+	libraryPoster: ArtworkRef;
+}
+
+export interface SubtitleLanguage {
+	/** ISO 639-1, or the manager's own code for a variant. */
+	code: string;
+	name: string;
+	isForced: boolean;
+	isHearingImpaired: boolean;
+}
+
+export interface MissingSubtitles extends SubtitleSubject {
+	id: string;
+	languages: SubtitleLanguage[];
+}
+
+/** The subtitle status of a whole series or movie. */
+export interface TitleSubtitleStatus {
+	/** False when the manager does not know the title, or has no languages assigned to it. */
+	isTracked: boolean;
+	/** Video files that lack at least one language. */
+	missingFileCount: number;
+}
+
+/** A result of a manual search. */
+export interface SubtitleCandidate {
+	/** Valid for one hour. */
+	id: string;
+	provider: string;
+	language: SubtitleLanguage;
+	/** From 0 to 1. */
+	score?: number;
+	releaseName?: string;
+	isOriginalFormat: boolean;
+}
+
+/** "queued" means that the job had not finished when the wait for it ended. */
+export type SubtitleJobOutcome = "downloaded" | "notFound" | "queued";
+
+export type SubtitleEventType =
+	| "deleted"
+	| "downloaded"
+	| "manuallyDownloaded"
+	| "upgraded"
+	| "uploaded"
+	| "synchronized"
+	| "translated"
+	| "extracted"
+	| "other";
+
+export interface SubtitleHistoryEvent extends SubtitleSubject {
+	id: string;
+	type: SubtitleEventType;
+	language?: SubtitleLanguage;
+	provider?: string;
+	/** From 0 to 1. */
+	score?: number;
+	/** Approximate: derived from a relative time such as "3 hours ago". */
+	occurredAt?: number;
+}
+
+const LIBRARY_KINDS: Record<SubtitleMediaType, ServiceKind> = {
+	series: "sonarr",
+	movie: "radarr",
+};
+
+/**
+ * Returns the library manager that a subtitle manager's ids refer to. With two
+ * instances of a kind, the same id names different titles, so there is none.
+ */
+export function findSubtitleLibrary<
+	Candidate extends Pick<Connection, "kind" | "enabled">,
+>(
+	connections: Candidate[],
+	mediaType: SubtitleMediaType,
+): Candidate | undefined {
+	const libraries = connections.filter(
+		({ kind }) => kind === LIBRARY_KINDS[mediaType],
+	);
+	return libraries.length === 1
+		? libraries.find(({ enabled }) => enabled)
+		: undefined;
+}

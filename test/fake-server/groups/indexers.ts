@@ -1,1 +1,7 @@
-export const indexersFakes = {};
+import { createBazarrFake } from "../bazarr";
+import { createProwlarrFake } from "../prowlarr";
+
+export const indexersFakes = {
+	bazarr: createBazarrFake,
+	prowlarr: createProwlarrFake,
+};

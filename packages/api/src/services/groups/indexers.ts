@@ -1,3 +1,8 @@
 import type { HttpServiceDefinition } from "../../service-definition";
+import { bazarrDefinition } from "../bazarr";
+import { prowlarrDefinition } from "../prowlarr";
 
-export const indexersDefinitions: HttpServiceDefinition[] = [];
+export const indexersDefinitions: HttpServiceDefinition[] = [
+	bazarrDefinition,
+	prowlarrDefinition,
+];

@@ -1,0 +1,122 @@
+import type {
+	MissingSubtitles,
+	SubtitleCandidate,
+	SubtitleEventType,
+	SubtitleHistoryEvent,
+	SubtitleLanguage,
+	SubtitleSubject,
+} from "@palmrack/models";
+import type * as v from "valibot";
+import { parseRows } from "../../http/service-response";
+import { parseRelativeTime } from "./relative-time";
+import { getFileId } from "./routes";
+import {
+	type candidateRowSchema,
+	type historyRowSchema,
+	languageSchema,
+	type missingRowSchema,
+	type subjectSchema,
+} from "./schemas";
+
+/** Indexed by a history row's `action`. */
+const EVENT_TYPES: SubtitleEventType[] = [
+	"deleted",
+	"downloaded",
+	"manuallyDownloaded",
+	"upgraded",
+	"uploaded",
+	"synchronized",
+	"translated",
+	"extracted",
+];
+
+/** Bazarr's own `poster` needs a web login, so the path is Sonarr's or Radarr's. */
+function getLibraryPoster(itemId: number): string {
+	return `/api/v3/mediacover/${itemId}/poster-500.jpg`;
+}
+
+function toSubject(row: v.InferOutput<typeof subjectSchema>): SubtitleSubject {
+	if ("radarrId" in row) {
+		return {
+			target: { mediaType: "movie", itemId: String(row.radarrId) },
+			title: row.title,
+			libraryPoster: getLibraryPoster(row.radarrId),
+		};
+	}
+	const [seasonNumber, episodeNumber] =
+		row.episode_number?.match(/\d+/g)?.map(Number) ?? [];
+	return {
+		target: {
+			mediaType: "series",
+			itemId: String(row.sonarrSeriesId),
+			episodeId: String(row.sonarrEpisodeId),
+		},
+		title: row.seriesTitle,
+		episodeTitle: row.episodeTitle,
+		seasonNumber,
+		episodeNumber,
+		libraryPoster: getLibraryPoster(row.sonarrSeriesId),
+	};
+}
+
+function toLanguage(
+	row: v.InferOutput<typeof languageSchema>,
+): SubtitleLanguage {
+	return {
+		code: row.code2,
+		name: row.name ?? row.code2.toUpperCase(),
+		isForced: row.forced,
+		isHearingImpaired: row.hi,
+	};
+}
+
+export function parseLanguages(rows: unknown[]): SubtitleLanguage[] {
+	return parseRows(rows, languageSchema, toLanguage).items;
+}
+
+export function toMissingSubtitles(
+	row: v.InferOutput<typeof missingRowSchema>,
+): MissingSubtitles {
+	const subject = toSubject(row);
+	return {
+		...subject,
+		id: getFileId(subject.target),
+		languages: parseLanguages(row.missing_subtitles),
+	};
+}
+
+/** A history row has no id, so its `index` in the whole history serves as one. */
+export function toHistoryEvent(
+	row: v.InferOutput<typeof historyRowSchema>,
+	index: number,
+): SubtitleHistoryEvent {
+	return {
+		...toSubject(row),
+		id: String(index),
+		type: EVENT_TYPES[row.action ?? -1] ?? "other",
+		language: row.language && toLanguage(row.language),
+		provider: row.provider,
+		score: row.score && row.score / 100,
+		occurredAt: parseRelativeTime(row.timestamp ?? "", Date.now()),
+	};
+}
+
+/** A search result has only a language code; `languages` supplies the name. */
+export function toCandidate(
+	row: v.InferOutput<typeof candidateRowSchema>,
+	languages: SubtitleLanguage[],
+): SubtitleCandidate {
+	return {
+		id: row.subtitle,
+		provider: row.provider,
+		language: toLanguage({
+			code2: row.language,
+			name: languages.find(({ code }) => code === row.language)?.name,
+			forced: row.forced,
+			hi: row.hearing_impaired,
+		}),
+		score: row.score && row.score / 100,
+		releaseName: row.release_info[0],
+		isOriginalFormat: row.original_format,
+	};
+}

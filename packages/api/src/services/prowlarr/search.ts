@@ -1,0 +1,96 @@
+import type { Release, ReleaseCategory } from "@palmrack/models";
+import type * as v from "valibot";
+import type { IndexersCapability } from "../../capabilities";
+import { encodeJson } from "../../http/encoding";
+import {
+	type HttpClient,
+	RELEASE_SEARCH_TIMEOUT_MS,
+} from "../../http/service-request";
+import { parseRows, rowsSchema } from "../../http/service-response";
+import { ServiceError } from "../../service-error";
+import { toDownloadProtocol } from "../servarr/definition";
+import { API_PATH, releaseSchema } from "./schemas";
+
+type ReleaseRow = v.InferOutput<typeof releaseSchema>;
+
+const RESULT_LIMIT_PER_INDEXER = 100;
+const NEWZNAB_CATEGORY_IDS: Record<ReleaseCategory, number> = {
+	movies: 2000,
+	music: 3000,
+	series: 5000,
+	books: 7000,
+};
+
+/** Prowlarr reports no quality, so the resolution or audio format is read from `title`. */
+function inferQuality(title: string): string | undefined {
+	const words = title.replaceAll("_", " ");
+	return (
+		/\b(2160|1080|720|576|480)[pi]\b/i.exec(words)?.[0].toLowerCase() ??
+		/\b(flac|mp3)\b/i.exec(words)?.[0].toUpperCase()
+	);
+}
+
+function toRelease(row: ReleaseRow, id: string): Release {
+	return {
+		id,
+		title: row.title,
+		indexer: row.indexer,
+		protocol: toDownloadProtocol(row.protocol),
+		quality: inferQuality(row.title),
+		sizeBytes: row.size,
+		seeders: row.seeders,
+		publishedAt: row.publishDate,
+		isRejected: false,
+		rejections: [],
+	};
+}
+
+export function createSearchMethods(
+	http: HttpClient,
+): Pick<IndexersCapability, "searchReleases" | "grabRelease"> {
+	// A `guid` is often a download link with the tracker's passkey, so it stays out of the model.
+	const grabKeysByReleaseId = new Map<
+		string,
+		Pick<ReleaseRow, "guid" | "indexerId">
+	>();
+	let releaseCount = 0;
+	return {
+		async searchReleases({ term, category }, options) {
+			const response = await http.read({
+				path: `${API_PATH}/search`,
+				query: {
+					query: term,
+					type: "search",
+					categories: category && NEWZNAB_CATEGORY_IDS[category],
+					limit: RESULT_LIMIT_PER_INDEXER,
+				},
+				timeoutMs: RELEASE_SEARCH_TIMEOUT_MS,
+				...options,
+			});
+			grabKeysByReleaseId.clear();
+			return parseRows(response.parse(rowsSchema), releaseSchema, (row) => {
+				const release = toRelease(row, String(++releaseCount));
+				grabKeysByReleaseId.set(release.id, {
+					guid: row.guid,
+					indexerId: row.indexerId,
+				});
+				return release;
+			});
+		},
+		async grabRelease(releaseId) {
+			const grabKey = grabKeysByReleaseId.get(releaseId);
+			if (!grabKey) {
+				throw new ServiceError("rejected", { reason: "expired" });
+			}
+			const response = await http.write({
+				path: `${API_PATH}/search`,
+				body: encodeJson(grabKey),
+				acceptedStatuses: [404],
+				timeoutMs: RELEASE_SEARCH_TIMEOUT_MS,
+			});
+			if (response.status === 404) {
+				throw response.toError("rejected", { reason: "expired" });
+			}
+		},
+	};
+}
