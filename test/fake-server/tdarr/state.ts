@@ -32,7 +32,7 @@ function createFile(index: number) {
 	};
 }
 
-function createWorker(
+export function createWorker(
 	id: string,
 	workerType: string,
 	fileIndex: number,
@@ -49,7 +49,7 @@ function createWorker(
 	};
 }
 
-function createNode(
+export function createNode(
 	nodeName: string,
 	cpuPercentage: number,
 	workers: FakeWorker[],

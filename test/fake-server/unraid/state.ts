@@ -24,7 +24,7 @@ function getPastTimestamp(ageHours: number): string {
 	return new Date(Date.now() - ageHours * HOUR_MS).toISOString();
 }
 
-function createContainer(name: string) {
+export function createContainer(name: string) {
 	return {
 		id: createPrefixedId(name),
 		names: [`/${name}`],
@@ -35,7 +35,7 @@ function createContainer(name: string) {
 	};
 }
 
-function createVm(name: string, state: string) {
+export function createVm(name: string, state: string) {
 	return { id: createPrefixedId(name), name, state };
 }
 
