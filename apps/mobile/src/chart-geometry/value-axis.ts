@@ -1,0 +1,66 @@
+import {
+	formatBitrate,
+	formatBytes,
+	formatCount,
+	formatPercent,
+	formatSpeed,
+} from "@palmrack/utils";
+import { scaleLinear } from "d3-scale";
+
+const TARGET_TICK_COUNT = 3;
+
+interface UnitRules {
+	format(value: number): string;
+	/** The lowest top of the axis, which keeps the tick labels distinct. */
+	minAxisValue: number;
+	/** True when `format` divides by powers of 1024. */
+	isBinary?: boolean;
+}
+
+/** A "fraction" is 1 for 100%. */
+export type ChartUnit =
+	"count" | "fraction" | "bytes" | "bytesPerSecond" | "bitsPerSecond";
+
+const UNIT_RULES: Record<ChartUnit, UnitRules> = {
+	count: { format: formatCount, minAxisValue: 3 },
+	fraction: { format: formatPercent, minAxisValue: 0.1 },
+	bytes: { format: formatBytes, minAxisValue: 3072, isBinary: true },
+	bytesPerSecond: { format: formatSpeed, minAxisValue: 3072, isBinary: true },
+	bitsPerSecond: { format: formatBitrate, minAxisValue: 3000 },
+};
+
+/** The area that the data occupies, in SVG coordinates. */
+export interface PlotBounds {
+	left: number;
+	right: number;
+	top: number;
+	bottom: number;
+}
+
+export function formatChartValue(value: number, unit: ChartUnit): string {
+	return UNIT_RULES[unit].format(value);
+}
+
+/** Returns evenly spaced ticks from 0 that are round in the displayed unit. `maxValue` is the last. */
+export function computeValueAxis(values: number[], unit: ChartUnit) {
+	const { minAxisValue, isBinary } = UNIT_RULES[unit];
+	const largestValue = values.reduce(
+		(largest, value) => Math.max(largest, value),
+		minAxisValue,
+	);
+	const divisor = isBinary
+		? 1024 ** Math.floor(Math.log2(largestValue) / 10)
+		: 1;
+	const ticks = scaleLinear([0, largestValue / divisor], [0, 1])
+		.nice(TARGET_TICK_COUNT)
+		.ticks(TARGET_TICK_COUNT)
+		.map((tick) => tick * divisor);
+	return { ticks, maxValue: Math.max(...ticks) };
+}
+
+export function createValueScale(
+	maxValue: number,
+	bounds: PlotBounds,
+): (value: number) => number {
+	return scaleLinear([0, maxValue], [bounds.bottom, bounds.top]).clamp(true);
+}
