@@ -1,6 +1,8 @@
 import { Router } from "express";
+import { createNotificationRouter } from "./notification-router";
+import type { NotificationState } from "./webhook-events";
 
-export interface ServarrSystemState {
+export interface ServarrSystemState extends NotificationState {
 	version: string;
 	health: {
 		source: string;
@@ -47,5 +49,9 @@ export function createServarrSystemRouter({
 	router.get(`${apiPath}/health`, (_request, response) => {
 		response.json(state.health);
 	});
+	router.use(
+		`${apiPath}/notification`,
+		createNotificationRouter(appName, state),
+	);
 	return router;
 }

@@ -1,4 +1,4 @@
-import type { DownloadProtocol } from "@palmrack/models";
+import { type DownloadProtocol, redactHealthMessage } from "@palmrack/models";
 import * as v from "valibot";
 import type { SystemHealthCapability } from "../../capabilities";
 import { authenticateWithHeader } from "../../http/authenticator";
@@ -6,6 +6,7 @@ import type { HttpClient } from "../../http/service-request";
 import { lenient, parseRows, rowsSchema } from "../../http/service-response";
 import type { HttpServiceDefinition } from "../../service-definition";
 import { ServiceError } from "../../service-error";
+import { createWebhooks } from "./webhooks";
 
 export type ServarrApiPath = "/api/v1" | "/api/v3";
 
@@ -66,8 +67,7 @@ function createSystemHealth(
 				({ source, type, message }) => ({
 					id: `${source}:${message}`,
 					severity: type,
-					// A message can quote a request URL whose query holds an indexer's key.
-					message: message.replace(/(https?:\/\/[^\s?]+)\?\S+/g, "$1"),
+					message: redactHealthMessage(message),
 				}),
 			);
 		},
@@ -103,6 +103,7 @@ export function defineServarrService({
 		},
 		capabilities: {
 			systemHealth: ({ http }) => createSystemHealth(http, apiPath),
+			webhooks: (context) => createWebhooks(context, options.kind, apiPath),
 			...capabilities,
 		},
 	};
