@@ -48,7 +48,10 @@ export function createServiceClient(
 	);
 	return {
 		...capabilities,
-		getStatus: async () => (await selector.selectHost()).status,
+		async getStatus() {
+			const { status } = await selector.selectHost();
+			return { version: status.version };
+		},
 		async getImage(path, { signal } = {}) {
 			if (!path.startsWith("/")) {
 				throw new TypeError('path must start with "/"');

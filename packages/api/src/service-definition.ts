@@ -8,6 +8,8 @@ import type { ServiceError } from "./service-error";
 export interface ServiceStatus {
 	/** Empty when the server does not report one. */
 	version: string;
+	/** Server settings that the probe read for the kind's capabilities. */
+	flags?: Record<string, boolean>;
 }
 
 /** What a capability is built from. */

@@ -32,6 +32,7 @@ export const serviceFailureSchema = v.object({
 			"alreadyHandled",
 			"unsupported",
 			"featureDisabled",
+			"csrfProtection",
 			"upstreamUnreachable",
 			"subscriptionRequired",
 			"hostKeyUnknown",

@@ -7,6 +7,11 @@ export function formatBytes(byteCount: number): string {
 	return filesize(byteCount, { standard: "jedec", round: 1 });
 }
 
+/** Formats in powers of 1000, as drive labels and Unraid do. */
+export function formatDecimalBytes(byteCount: number): string {
+	return filesize(byteCount, { round: 1 });
+}
+
 export function formatSpeed(bytesPerSecond: number): string {
 	return `${formatBytes(Math.round(bytesPerSecond))}/s`;
 }
