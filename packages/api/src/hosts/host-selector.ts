@@ -11,6 +11,7 @@ import { type HostPolicy, orderHosts } from "./order-hosts";
 import { raceHosts } from "./race-hosts";
 
 const FIRST_CHOICE_RECHECK_MS = 60_000;
+const UNKNOWN_NETWORK: NetworkState = { ssid: null, canReadSsid: false };
 
 export interface HostSelection {
 	host: Host;
@@ -62,7 +63,7 @@ export class HostSelector {
 			!this.selection.isFirstChoice &&
 			Date.now() - this.selection.selectedAt >= FIRST_CHOICE_RECHECK_MS
 		) {
-			this.selectHostInBackground();
+			this.selectHost().catch(noop);
 		}
 		return this.selection;
 	}
@@ -73,8 +74,9 @@ export class HostSelector {
 		return this.pendingSelection;
 	}
 
-	/** The outcome is reported through `onHealthChange`. */
+	/** Discards the active host, so later calls wait for the outcome. `onHealthChange` reports it. */
 	selectHostInBackground(): void {
+		this.selection = undefined;
 		this.selectHost().catch(noop);
 	}
 
@@ -126,7 +128,9 @@ export class HostSelector {
 	}
 
 	private async probeHosts(networkSignal: AbortSignal): Promise<HostSelection> {
-		const network = await this.options.getNetworkState();
+		const network = await this.options
+			.getNetworkState()
+			.catch(() => UNKNOWN_NETWORK);
 		const hosts = orderHosts(this.options.connection, network);
 		const probeHost = async (host: Host, signal: AbortSignal) => {
 			this.assertLoginAllowed(host);

@@ -1,5 +1,5 @@
 import type { Host, ServiceErrorCode } from "@palmrack/models";
-import { delay, minBy } from "es-toolkit";
+import { delay, minBy, noop } from "es-toolkit";
 import { runAbortable } from "../abort";
 import { ServiceError } from "../service-error";
 
@@ -24,12 +24,17 @@ export interface ProbeWinner<Result> {
 	result: Result;
 }
 
+/** Returns a lower rank for a more informative `error`. */
+function rankError({ code, reason }: ServiceError): number {
+	// An unrelated device at a private address says nothing about the service.
+	return reason === "identityMismatch"
+		? UNINFORMATIVE_CODES.length
+		: UNINFORMATIVE_CODES.indexOf(code);
+}
+
 function pickMostInformativeError(errors: unknown[]): unknown {
 	const serviceErrors = errors.filter((error) => error instanceof ServiceError);
-	return (
-		minBy(serviceErrors, (error) => UNINFORMATIVE_CODES.indexOf(error.code)) ??
-		errors[0]
-	);
+	return minBy(serviceErrors, rankError) ?? errors[0];
 }
 
 /**
@@ -58,7 +63,10 @@ export async function raceHosts<Result>(
 			() => undefined,
 		);
 		if (host !== hosts.at(-1)) {
-			await Promise.race([settlement, delay(PROBE_STAGGER_MS)]);
+			await Promise.race([
+				settlement,
+				delay(PROBE_STAGGER_MS, { signal: raceController.signal }).catch(noop),
+			]);
 		}
 	}
 	const outcomes = await Promise.allSettled(attempts);

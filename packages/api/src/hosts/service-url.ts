@@ -3,8 +3,9 @@ import { attempt } from "es-toolkit";
 import ipaddr from "ipaddr.js";
 import type { ServiceDefinition } from "../service-definition";
 
+const HTTPS_PORTS = ["443", "8443"];
 const PRIVATE_NAME_PATTERN =
-	/^[^.]+$|\.(local|lan|home|internal|localdomain|home\.arpa|ts\.net)$/;
+	/^[^.]+$|\.(local|lan|home|internal|localdomain|home\.arpa|ts\.net)\.?$/;
 
 export interface ServiceAddress {
 	/** Base URL without credentials, query, API path or trailing slash. */
@@ -28,8 +29,10 @@ export function isPrivateUrl(url: string): boolean {
 
 function decodeUserInfo(text: string): string {
 	// A "%" that starts no escape sequence was typed literally.
-	const [, decodedText] = attempt(() => decodeURIComponent(text));
-	return decodedText ?? text;
+	return text.replace(/(%[\da-f]{2})+/gi, (escapes) => {
+		const [, decodedText] = attempt(() => decodeURIComponent(escapes));
+		return decodedText ?? escapes;
+	});
 }
 
 /** Returns the origin for an address that was typed without a scheme and parsed as HTTP. */
@@ -38,8 +41,8 @@ function inferOrigin(
 	typedPort: string | undefined,
 	defaultPort: number,
 ): string {
-	if (typedPort === "443" || (!typedPort && !isPrivateUrl(url.href))) {
-		return `https://${url.hostname}`;
+	if (typedPort ? HTTPS_PORTS.includes(typedPort) : !isPrivateUrl(url.href)) {
+		return new URL(`https://${url.host}`).origin;
 	}
 	const isBareHost = !typedPort && url.pathname === "/";
 	return isBareHost

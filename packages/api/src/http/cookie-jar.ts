@@ -1,17 +1,31 @@
-import { parseSetCookie } from "set-cookie-parser";
+import { type Cookie, parseSetCookie } from "set-cookie-parser";
+
+/** A server whose clock is behind sets new cookies that appear to have expired. */
+const MAX_CLOCK_SKEW_MS = 86_400_000;
+
+function isRemoval({ value, maxAge, expires }: Cookie): boolean {
+	if (maxAge !== undefined) {
+		return !value || maxAge <= 0;
+	}
+	return (
+		!value ||
+		(expires !== undefined &&
+			expires.getTime() < Date.now() - MAX_CLOCK_SKEW_MS)
+	);
+}
 
 /** Holds the session cookies of one host of one connection. */
 export class CookieJar {
 	private readonly valuesByName = new Map<string, string>();
 
 	storeCookies(setCookieHeader = ""): void {
-		for (const { name, value } of parseSetCookie(setCookieHeader, {
+		for (const cookie of parseSetCookie(setCookieHeader, {
 			decodeValues: false,
 		})) {
-			if (value) {
-				this.valuesByName.set(name, value);
+			if (isRemoval(cookie)) {
+				this.valuesByName.delete(cookie.name);
 			} else {
-				this.valuesByName.delete(name);
+				this.valuesByName.set(cookie.name, cookie.value);
 			}
 		}
 	}

@@ -75,19 +75,26 @@ export function redactSecrets(
 	text: string,
 ): string {
 	const secret = getSecret(credentials);
+	const { host, hostname } = new URL(baseUrl);
 	const headerValues = [
 		...Object.values(headers),
 		encodeBasicAuthorization(getUsername(credentials), secret),
 	];
-	return [
-		...headerValues.map((value) => value.replace(/^(Basic|Bearer) /i, "")),
-		secret,
-		encodeComponent(secret),
-		new URL(baseUrl).host,
-	]
-		.filter((value) => value.length >= MIN_REDACTED_LENGTH)
-		.reduce(
-			(redactedText, value) => redactedText.replaceAll(value, "[hidden]"),
-			text,
-		);
+	return (
+		[
+			...headerValues.map((value) => value.replace(/^(Basic|Bearer) /i, "")),
+			secret,
+			encodeComponent(secret),
+			host,
+			// A name without a dot, such as "media", is also an ordinary word.
+			hostname.includes(".") ? hostname : "",
+		]
+			.filter((value) => value.length >= MIN_REDACTED_LENGTH)
+			// Longest first, because one value can contain another.
+			.sort((left, right) => right.length - left.length)
+			.reduce(
+				(redactedText, value) => redactedText.replaceAll(value, "[hidden]"),
+				text,
+			)
+	);
 }

@@ -38,7 +38,7 @@ export function readErrorMessage(
 		return readJsonMessage(response.getJson());
 	}
 	const text = response.getText().trim();
-	return /^[<{]/.test(text) ? /<title>([^<]*)/i.exec(text)?.[1] : text;
+	return /^(<|\[?\s*\{)/.test(text) ? /<title>([^<]*)/i.exec(text)?.[1] : text;
 }
 
 /** The error mapping that applies to every kind, after the kind's own. */
