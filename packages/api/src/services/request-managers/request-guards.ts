@@ -1,0 +1,22 @@
+import type { MediaRequest } from "@palmrack/models";
+import { ServiceError } from "../../service-error";
+
+/** A `catch` handler for a read that the caller can do without. An abort still propagates. */
+export function ignoreServiceError(error: unknown): undefined {
+	if (!(error instanceof ServiceError)) {
+		throw error;
+	}
+}
+
+/**
+ * For a server that approves or declines in any state, and so would overwrite
+ * another client's decision. If `lookup` fails, the write reports the cause.
+ */
+export async function assertStillPending(
+	lookup: Promise<MediaRequest>,
+): Promise<void> {
+	const request = await lookup.catch(ignoreServiceError);
+	if (request && request.status !== "pending") {
+		throw new ServiceError("rejected", { reason: "alreadyHandled" });
+	}
+}

@@ -1,0 +1,179 @@
+import type {
+	ArtworkRef,
+	RequestableSeason,
+	RequestTitle,
+	TmdbRef,
+} from "@palmrack/models";
+import pLimit from "p-limit";
+import * as v from "valibot";
+import type { MediaRequestsCapability } from "../../capabilities";
+import {
+	DEFAULT_TIMEOUT_MS,
+	type ReadOptions,
+} from "../../http/service-request";
+import { lenient, parseRows, rowsSchema } from "../../http/service-response";
+import type { ServiceContext, ServiceStatus } from "../../service-definition";
+import {
+	releaseYearSchema,
+	TMDB_MEDIA_TYPES,
+	TMDB_POSTER_PATH,
+	tmdbMediaTypeSchema,
+	toTmdbPosterUrl,
+} from "../request-managers/fields";
+import { matchesVersion } from "../server-version";
+import { requestRowSchema, toAvailability } from "./request-row";
+
+const MAX_CONCURRENT_TITLE_READS = 4;
+
+const titleSchema = v.object({
+	title: lenient(v.string()),
+	name: lenient(v.string()),
+	releaseDate: lenient(releaseYearSchema),
+	firstAirDate: lenient(releaseYearSchema),
+	posterPath: lenient(v.string()),
+	overview: lenient(v.string()),
+});
+// A title is stored for weeks, so a body without a name must fail instead.
+const namedTitleSchema = v.pipe(
+	titleSchema,
+	v.check(({ title, name }) => Boolean(title ?? name)),
+);
+const searchSchema = v.object({ results: rowsSchema });
+const requestableRowSchema = v.object({ mediaType: tmdbMediaTypeSchema });
+const searchRowSchema = v.object({
+	...titleSchema.entries,
+	...requestableRowSchema.entries,
+	id: v.number(),
+	mediaInfo: lenient(v.object({ status: v.number() })),
+});
+const seriesSchema = v.object({
+	seasons: v.array(
+		v.object({
+			seasonNumber: v.number(),
+			episodeCount: v.fallback(v.number(), 0),
+		}),
+	),
+	mediaInfo: lenient(
+		v.object({
+			seasons: v.fallback(
+				v.array(v.object({ seasonNumber: v.number(), status: v.number() })),
+				[],
+			),
+			requests: v.fallback(v.array(requestRowSchema), []),
+		}),
+	),
+});
+
+/** Prefers the server's image proxy, whose path and availability depend on the fork and version. */
+function toPoster(posterPath: string, server: ServiceStatus): ArtworkRef {
+	if (server.flags?.isOverseerr) {
+		return `/imageproxy${TMDB_POSTER_PATH}${posterPath}`;
+	}
+	const proxyVersionRange = server.flags?.cacheImages
+		? ">=2.6.0"
+		: ">=2.6.0 <3.5.2";
+	return matchesVersion(server, proxyVersionRange)
+		? `/imageproxy/tmdb${TMDB_POSTER_PATH}${posterPath}`
+		: toTmdbPosterUrl(posterPath);
+}
+
+function toRequestTitle(
+	row: v.InferOutput<typeof titleSchema>,
+	server: ServiceStatus,
+): RequestTitle {
+	return {
+		name: row.title ?? row.name ?? "",
+		year: row.releaseDate ?? row.firstAirDate,
+		overview: row.overview,
+		poster: row.posterPath ? toPoster(row.posterPath, server) : undefined,
+	};
+}
+
+function toRequestableSeasons(
+	{ seasons, mediaInfo }: v.InferOutput<typeof seriesSchema>,
+	server: ServiceStatus,
+): RequestableSeason[] {
+	const trackedSeasons = (mediaInfo?.seasons ?? []).filter(
+		({ status }) =>
+			!["unavailable", "deleted"].includes(toAvailability(status, server)),
+	);
+	const requestedSeasons = (mediaInfo?.requests ?? [])
+		.filter(
+			({ is4k, status }) =>
+				!is4k && status !== "declined" && status !== "completed",
+		)
+		.flatMap((request) => request.seasons);
+	const requestedNumbers = new Set(
+		[...trackedSeasons, ...requestedSeasons].map(
+			({ seasonNumber }) => seasonNumber,
+		),
+	);
+	// Season 0 holds the specials, which the server drops from a request by default.
+	return seasons
+		.filter(({ seasonNumber }) => seasonNumber > 0)
+		.map((season) => ({
+			...season,
+			isRequested: requestedNumbers.has(season.seasonNumber),
+		}));
+}
+
+export function createTitleReads({
+	http,
+	getProbedStatus,
+}: ServiceContext): Pick<
+	MediaRequestsCapability,
+	"getTitle" | "searchTitles" | "getRequestOptions"
+> {
+	const limitConcurrency = pLimit(MAX_CONCURRENT_TITLE_READS);
+	// The explicit timeout keeps a slow answer from TMDB from starting a host selection.
+	const readDetails = ({ mediaType, tmdbId }: TmdbRef, options?: ReadOptions) =>
+		http.read({
+			path: `/api/v1/${TMDB_MEDIA_TYPES[mediaType]}/${tmdbId}`,
+			timeoutMs: DEFAULT_TIMEOUT_MS,
+			...options,
+		});
+	return {
+		async getTitle(media, options) {
+			const response = await limitConcurrency(() =>
+				readDetails(media, options),
+			);
+			return toRequestTitle(
+				response.parse(namedTitleSchema),
+				await getProbedStatus(),
+			);
+		},
+		async searchTitles(term, options) {
+			const response = await http.read({
+				path: "/api/v1/search",
+				query: { query: term, page: 1 },
+				...options,
+			});
+			const server = await getProbedStatus();
+			const rows = response
+				.parse(searchSchema)
+				.results.filter((row) => v.is(requestableRowSchema, row));
+			return parseRows(rows, searchRowSchema, (row) => ({
+				id: `${row.mediaType}-${row.id}`,
+				mediaType: row.mediaType,
+				tmdbId: row.id,
+				title: toRequestTitle(row, server),
+				availability:
+					row.mediaInfo && toAvailability(row.mediaInfo.status, server),
+			}));
+		},
+		async getRequestOptions(media, options) {
+			const server = await getProbedStatus();
+			if (media.mediaType === "movie") {
+				return {
+					canRequest4k: server.flags?.movie4kEnabled ?? false,
+					seasons: [],
+				};
+			}
+			const response = await readDetails(media, options);
+			return {
+				canRequest4k: server.flags?.series4kEnabled ?? false,
+				seasons: toRequestableSeasons(response.parse(seriesSchema), server),
+			};
+		},
+	};
+}
