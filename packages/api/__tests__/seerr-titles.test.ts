@@ -1,0 +1,104 @@
+import { libraryMovies } from "@palmrack/test/fake-server/catalog/titles";
+import {
+	createJellyseerrFake,
+	createOverseerrFake,
+	createSeerrFake,
+} from "@palmrack/test/fake-server/seerr";
+import {
+	getTmdbRef,
+	startRequestManager,
+} from "@palmrack/test/support/request-managers";
+import { createTestClient } from "@palmrack/test/support/test-client";
+import { startFake } from "@palmrack/test/support/test-server";
+import { Router } from "express";
+import { expect, it } from "vitest";
+import { createFetchTransport } from "../src";
+
+it.each(["Aurora Freight", "Deep Field"])(
+	"reads the name and year of %s",
+	async (name) => {
+		const { mediaRequests } = await startRequestManager(createSeerrFake);
+
+		expect(await mediaRequests.getTitle?.(getTmdbRef(name))).toMatchObject({
+			name,
+			year: expect.any(Number),
+		});
+	},
+);
+
+it("fails when a title has no name", async () => {
+	const { fake, mediaRequests } = await startRequestManager(createSeerrFake);
+	fake.intercept(
+		Router().get("/api/v1/movie/:id", (_request, response) =>
+			response.json({}),
+		),
+	);
+
+	await expect(
+		mediaRequests.getTitle?.(getTmdbRef("Drift")),
+	).rejects.toMatchObject({ code: "unexpectedResponse" });
+});
+
+it("reads at most four titles at a time", async () => {
+	let activeCount = 0;
+	let maxActiveCount = 0;
+	const transport = createFetchTransport((url, init) => {
+		activeCount++;
+		maxActiveCount = Math.max(maxActiveCount, activeCount);
+		return fetch(url, init).finally(() => activeCount--);
+	});
+	const { mediaRequests } = createTestClient(await startFake(createSeerrFake), {
+		transport,
+	});
+
+	await Promise.all(
+		libraryMovies.map(({ title }) =>
+			mediaRequests?.getTitle?.(getTmdbRef(title)),
+		),
+	);
+
+	expect(maxActiveCount).toBe(4);
+});
+
+it.each([
+	["Overseerr", createOverseerrFake, false],
+	["Jellyseerr", createJellyseerrFake, false],
+	["Seerr with image caching", createSeerrFake, true],
+])(
+	"loads a poster through the image proxy of %s",
+	async (_server, createFake, cacheImages) => {
+		const { fake, client, mediaRequests } =
+			await startRequestManager(createFake);
+		fake.state.publicSettings.cacheImages = cacheImages;
+
+		const title = await mediaRequests.getTitle?.(getTmdbRef("Drift"));
+
+		const { contentType } = await client.getImage(title?.poster ?? "");
+		expect(contentType).toMatch(/^image\//);
+	},
+);
+
+it.each(["3.5.2", "develop-1a2b3c"])(
+	"takes posters from TMDB on Seerr %s without image caching",
+	async (version) => {
+		const { fake, mediaRequests } = await startRequestManager(createSeerrFake, {
+			version,
+		});
+		fake.state.publicSettings.cacheImages = false;
+
+		const title = await mediaRequests.getTitle?.(getTmdbRef("Aurora Freight"));
+
+		expect(title?.poster).toBe("https://image.tmdb.org/t/p/w300/950001.jpg");
+	},
+);
+
+it("encodes a search term strictly enough for the request validator", async () => {
+	const { fake, mediaRequests } =
+		await startRequestManager(createOverseerrFake);
+
+	await mediaRequests.searchTitles("M*A*S*H (it's on!) +&");
+
+	expect(fake.requests.at(-1)?.url).toBe(
+		"/api/v1/search?query=M%2AA%2AS%2AH%20%28it%27s%20on%21%29%20%2B%26&page=1",
+	);
+});
