@@ -102,16 +102,33 @@ export function searchLibraryItems(
 	);
 }
 
+/** Returns the index after the run of `initial` that starts at `startIndex`, by binary search. */
+function findSectionEnd(
+	items: LibraryItem[],
+	startIndex: number,
+	initial: string,
+): number {
+	let lowIndex = startIndex + 1;
+	let highIndex = items.length;
+	while (lowIndex < highIndex) {
+		const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+		if (items[middleIndex]?.sortKey.startsWith(initial)) {
+			lowIndex = middleIndex + 1;
+		} else {
+			highIndex = middleIndex;
+		}
+	}
+	return lowIndex;
+}
+
 /** `items` must be in title order, ascending or descending. */
 export function createLetterIndex(items: LibraryItem[]): LetterIndexEntry[] {
 	const entries: LetterIndexEntry[] = [];
-	let previousInitial = "";
-	items.forEach((item, itemIndex) => {
-		const initial = item.sortKey.charAt(0);
-		if (initial !== previousInitial) {
-			entries.push({ letter: initial.toUpperCase(), itemIndex });
-			previousInitial = initial;
-		}
-	});
+	let itemIndex = 0;
+	while (itemIndex < items.length) {
+		const initial = items[itemIndex]?.sortKey[0] ?? NON_LETTER_PREFIX;
+		entries.push({ letter: initial.toUpperCase(), itemIndex });
+		itemIndex = findSectionEnd(items, itemIndex, initial);
+	}
 	return entries;
 }

@@ -1,11 +1,10 @@
 import type { Release } from "@palmrack/models";
 import * as v from "valibot";
 import type { LibraryCapability } from "../../../capabilities";
-import { encodeJson } from "../../../http/encoding";
-import { readErrorMessage } from "../../../http/response-error";
 import { RELEASE_SEARCH_TIMEOUT_MS } from "../../../http/service-request";
 import { ServiceError } from "../../../service-error";
 import { toDownloadProtocol } from "../definition";
+import { createReleaseGrabber } from "../release-grabber";
 import { startCommand } from "./commands";
 import type { LibraryDialect } from "./dialect";
 import {
@@ -34,30 +33,26 @@ const releaseRowSchema = v.object({
 });
 type ReleaseRow = v.InferOutput<typeof releaseRowSchema>;
 
+function toRelease(row: ReleaseRow, id: string): Release {
+	return {
+		id,
+		title: row.title,
+		indexer: row.indexer,
+		protocol: toDownloadProtocol(row.protocol),
+		quality: row.quality,
+		sizeBytes: row.size,
+		seeders: row.seeders,
+		publishedAt: row.publishDate,
+		isRejected: row.rejected || row.rejections.length > 0,
+		rejections: row.rejections,
+	};
+}
+
 export function createSearchOperations(
 	api: ManagerApi,
 	dialect: LibraryDialect,
 ) {
-	// A guid can be a download link with a key, so it stays here and a release gets an opaque id.
-	const grabKeys = new Map<string, Pick<ReleaseRow, "guid" | "indexerId">>();
-
-	function registerRelease(row: ReleaseRow): Release {
-		const id = String(grabKeys.size);
-		grabKeys.set(id, { guid: row.guid, indexerId: row.indexerId });
-		return {
-			id,
-			title: row.title,
-			indexer: row.indexer,
-			protocol: toDownloadProtocol(row.protocol),
-			quality: row.quality,
-			sizeBytes: row.size,
-			seeders: row.seeders,
-			publishedAt: row.publishDate,
-			isRejected: row.rejected || row.rejections.length > 0,
-			rejections: row.rejections,
-		};
-	}
-
+	const grabber = createReleaseGrabber(api, "/release");
 	return {
 		async startSearch(target) {
 			await startCommand(api, dialect.toSearchCommand(target));
@@ -77,28 +72,12 @@ export function createSearchOperations(
 				timeoutMs: RELEASE_SEARCH_TIMEOUT_MS,
 				...options,
 			});
-			return { items: items.map(registerRelease), skippedCount };
+			return {
+				items: items.map((row) => toRelease(row, grabber.registerRelease(row))),
+				skippedCount,
+			};
 		},
-		async grabRelease(releaseId, target) {
-			const grabKey = grabKeys.get(releaseId);
-			if (!grabKey) {
-				throw new ServiceError("rejected", { reason: "expired" });
-			}
-			const response = await api.write({
-				path: "/release",
-				body: encodeJson({ ...grabKey, ...dialect.toGrabFields(target) }),
-				timeoutMs: RELEASE_SEARCH_TIMEOUT_MS,
-				acceptedStatuses: [404],
-			});
-			if (response.status === 404) {
-				// The same status reports a release that cannot be assigned to any episode or album.
-				const detail = readErrorMessage(response);
-				const isUnmatched = detail?.startsWith("Unable to");
-				throw response.toError(
-					"rejected",
-					isUnmatched ? { detail } : { reason: "expired" },
-				);
-			}
-		},
+		grabRelease: (releaseId, target) =>
+			grabber.grabRelease(releaseId, dialect.toGrabFields(target)),
 	} satisfies Partial<LibraryCapability>;
 }
