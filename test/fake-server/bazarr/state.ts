@@ -94,7 +94,7 @@ function createVideos(): FakeVideo[] {
 		const episodeNumber = pickInteger(`${title}:subtitles`, 1, 6);
 		return {
 			route: "episodes" as const,
-			id: (index + 1) * 1_000 + episodeNumber,
+			id: (index + 1) * 10_000 + 100 + episodeNumber,
 			titleId: index + 1,
 			title,
 			year,

@@ -38,7 +38,10 @@ export function concatBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
 /** Encodes a path segment or query value. Seerr rejects the five characters that `encodeURIComponent` keeps. */
 export function encodeComponent(value: QueryValue): string {
 	// `encodeURIComponent` throws on half of a surrogate pair.
-	const text = String(value).replace(/[\ud800-\udfff]/gu, "\ufffd");
+	const text = String(value).replace(
+		/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g,
+		(surrogates) => (surrogates.length === 2 ? surrogates : "\ufffd"),
+	);
 	return encodeURIComponent(text).replace(
 		/[!'()*]/g,
 		(character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,

@@ -8,6 +8,7 @@ import type {
 } from "@palmrack/models";
 import type * as v from "valibot";
 import { parseRows } from "../../http/service-response";
+import { getPosterPath } from "../servarr/library/poster";
 import { parseRelativeTime } from "./relative-time";
 import { getFileId } from "./routes";
 import {
@@ -31,16 +32,12 @@ const EVENT_TYPES: SubtitleEventType[] = [
 ];
 
 /** Bazarr's own `poster` needs a web login, so the path is Sonarr's or Radarr's. */
-function getLibraryPoster(itemId: number): string {
-	return `/api/v3/mediacover/${itemId}/poster-500.jpg`;
-}
-
 function toSubject(row: v.InferOutput<typeof subjectSchema>): SubtitleSubject {
 	if ("radarrId" in row) {
 		return {
 			target: { mediaType: "movie", itemId: String(row.radarrId) },
 			title: row.title,
-			libraryPoster: getLibraryPoster(row.radarrId),
+			libraryPoster: getPosterPath(String(row.radarrId)),
 		};
 	}
 	const [seasonNumber, episodeNumber] =
@@ -55,7 +52,7 @@ function toSubject(row: v.InferOutput<typeof subjectSchema>): SubtitleSubject {
 		episodeTitle: row.episodeTitle,
 		seasonNumber,
 		episodeNumber,
-		libraryPoster: getLibraryPoster(row.sonarrSeriesId),
+		libraryPoster: getPosterPath(String(row.sonarrSeriesId)),
 	};
 }
 

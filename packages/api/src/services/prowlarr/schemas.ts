@@ -1,18 +1,19 @@
 import * as v from "valibot";
 import { lenient, rowsSchema } from "../../http/service-response";
+import {
+	countSchema,
+	flagSchema,
+	optionalTimestamp,
+	positiveNumber,
+} from "../servarr/library/fields";
 
 export const API_PATH = "/api/v1";
-
-const timestampSchema = lenient(
-	v.pipe(v.string(), v.transform(Date.parse), v.finite()),
-);
-const countSchema = v.fallback(v.number(), 0);
 
 /** Omits `fields`, which holds the tracker's credentials. */
 export const indexerSchema = v.object({
 	id: v.number(),
 	name: v.string(),
-	enable: v.fallback(v.boolean(), false),
+	enable: flagSchema,
 	protocol: lenient(v.string()),
 	privacy: lenient(v.picklist(["public", "semiPrivate", "private"])),
 	priority: lenient(v.number()),
@@ -20,8 +21,8 @@ export const indexerSchema = v.object({
 
 export const indexerStatusSchema = v.object({
 	indexerId: v.number(),
-	disabledTill: timestampSchema,
-	initialFailure: timestampSchema,
+	disabledTill: optionalTimestamp,
+	initialFailure: optionalTimestamp,
 });
 
 export const validationFailuresSchema = v.array(
@@ -54,7 +55,7 @@ export const releaseSchema = v.object({
 	title: v.string(),
 	indexer: v.fallback(v.string(), ""),
 	protocol: lenient(v.string()),
-	size: lenient(v.number()),
+	size: positiveNumber,
 	seeders: lenient(v.number()),
-	publishDate: timestampSchema,
+	publishDate: optionalTimestamp,
 });
