@@ -1,0 +1,19 @@
+// Nothing here loads ssh2 or xterm.js; their modules are imported on first use.
+export { type SshLoginOptions, testSshHost } from "./login";
+export type { SshClientOptions } from "./session-manager";
+export * from "./sftp/remote-path";
+export type * from "./sftp/sftp-channel";
+export type {
+	ByteSink,
+	ByteSource,
+	TransferOptions,
+	TransferProgress,
+} from "./sftp/transfer";
+export * from "./ssh-client";
+export type * from "./ssh-connector";
+export { encodeTextChange, type TerminalKey } from "./terminal/key-encoding";
+export type {
+	RemoteTerminal,
+	TerminalStatus,
+} from "./terminal/remote-terminal";
+export type * from "./terminal/terminal-frame";
