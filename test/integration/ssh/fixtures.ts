@@ -1,0 +1,36 @@
+import { createSshClient, type SshClient } from "@palmrack/api/src/ssh";
+import { test } from "vitest";
+import {
+	type OpenSshServer,
+	startOpenSshServer,
+} from "../../support/openssh-server";
+import { startTcpProxy, type TcpProxy } from "../../support/tcp-proxy";
+
+interface SshFixtures {
+	sshdSettings: string[];
+	server: OpenSshServer;
+	proxy: TcpProxy;
+	/** Connects through `proxy`, and trusts the server's first host key. */
+	client: SshClient;
+}
+
+export const POLL_OPTIONS = { timeout: 30_000 };
+
+export const it = test.extend<SshFixtures>({
+	sshdSettings: [],
+	async server({ sshdSettings }, provideFixture) {
+		const server = await startOpenSshServer(sshdSettings);
+		await provideFixture(server);
+		await server.stop();
+	},
+	async proxy({ server }, provideFixture) {
+		const proxy = await startTcpProxy(server.port);
+		await provideFixture(proxy);
+		proxy.stop();
+	},
+	async client({ server, proxy }, provideFixture) {
+		const client = createSshClient(server.createClientOptions(proxy.port));
+		await provideFixture(client);
+		await client.dispose();
+	},
+});
