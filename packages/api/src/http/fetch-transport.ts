@@ -1,6 +1,11 @@
 import { ServiceError } from "../service-error";
 import { concatBytes } from "./encoding";
 import { type HttpTransport, MAX_RESPONSE_BYTES } from "./transport";
+import {
+	exchangeWebSocketMessage,
+	type OpenWebSocket,
+	openNodeWebSocket,
+} from "./web-socket";
 
 const TLS_ERROR_PATTERN = /certificate|CertPath|\bSSL|\bTLS/;
 
@@ -49,8 +54,11 @@ async function readBody(response: Response): Promise<Uint8Array> {
 
 export function createFetchTransport(
 	fetchResponse: (url: string, init: RequestInit) => Promise<Response>,
+	openWebSocket: OpenWebSocket = openNodeWebSocket,
 ): HttpTransport {
 	return {
+		exchangeWebSocketMessage: (request) =>
+			exchangeWebSocketMessage(openWebSocket, request),
 		async send({ url, method, headers, body, signal, onHeaders }) {
 			try {
 				const response = await fetchResponse(url, {

@@ -14,7 +14,12 @@ import {
 	createServiceResponse,
 	type ServiceResponse,
 } from "./service-response";
-import type { HttpTransport, TransportRequest } from "./transport";
+import type {
+	HttpTransport,
+	TransportRequest,
+	TransportResponse,
+	WebSocketExchange,
+} from "./transport";
 
 export type ChannelRequest = ServiceRequest &
 	Pick<TransportRequest, "signal" | "onHeaders">;
@@ -58,6 +63,7 @@ export class HostChannel {
 		headers,
 		signal,
 		onHeaders,
+		webSocket,
 	}: ChannelRequest): Promise<ServiceResponse> {
 		const allHeaders: Record<string, string> = {
 			accept: "application/json",
@@ -71,7 +77,7 @@ export class HostChannel {
 			redirectCount <= MAX_REDIRECT_COUNT;
 			redirectCount++
 		) {
-			const response = await this.transport.send({
+			const transportRequest: TransportRequest = {
 				url,
 				method: method ?? (body ? "POST" : "GET"),
 				headers: mapKeys(allHeaders, (_value, name) => name.toLowerCase()),
@@ -79,13 +85,17 @@ export class HostChannel {
 				allowSelfSigned: this.config.allowSelfSigned,
 				signal,
 				onHeaders,
-			});
+			};
+			const response = await this.transport.send(transportRequest);
 			if (response.status === 303) {
 				throw new ServiceError("redirect", { status: response.status });
 			}
 			if (!REDIRECT_STATUSES.includes(response.status)) {
 				this.baseUrl = baseUrl ?? this.baseUrl;
-				return createServiceResponse(response, (text) =>
+				const finalResponse = webSocket
+					? await this.upgradeRequest(transportRequest, response, webSocket)
+					: response;
+				return createServiceResponse(finalResponse, (text) =>
 					redactSecrets(this.config, text),
 				);
 			}
@@ -94,5 +104,29 @@ export class HostChannel {
 			url = target.href;
 		}
 		throw new ServiceError("redirect");
+	}
+
+	/**
+	 * Repeats `request` as a WebSocket. A native WebSocket hides the status of a
+	 * refused handshake, and Android's follows redirects with every header, so
+	 * the plain request has resolved the URL and `plainResponse` has the status.
+	 */
+	private async upgradeRequest(
+		request: TransportRequest,
+		plainResponse: TransportResponse,
+		exchange: WebSocketExchange,
+	): Promise<TransportResponse> {
+		if (plainResponse.status === 401 || plainResponse.status >= 500) {
+			return plainResponse;
+		}
+		if (!this.transport.exchangeWebSocketMessage) {
+			throw new ServiceError("rejected", { reason: "unsupported" });
+		}
+		const reply = await this.transport.exchangeWebSocketMessage({
+			...request,
+			...exchange,
+			url: request.url.replace(/^http/, "ws"),
+		});
+		return { status: 200, headers: {}, body: new TextEncoder().encode(reply) };
 	}
 }

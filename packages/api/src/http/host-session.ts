@@ -1,4 +1,4 @@
-import type { Credentials, Host } from "@palmrack/models";
+import { type Credentials, type Host, usesPassword } from "@palmrack/models";
 import { runAbortable } from "../abort";
 import type {
 	HttpServiceDefinition,
@@ -53,7 +53,10 @@ export class HostSession {
 		this.channel = new HostChannel(config, transport);
 		this.authenticator = definition.createAuthenticator({
 			credentials,
-			deviceId,
+			// A login can revoke the device's earlier token, which the other host is using.
+			deviceId: usesPassword(credentials.authType)
+				? `${deviceId}-${host}`
+				: deviceId,
 			hasCustomAuthorization: "authorization" in config.headers,
 		});
 		this.onCredentialRejected = onCredentialRejected;

@@ -1,6 +1,6 @@
 import type { Query, RequestBody } from "./encoding";
 import type { ServiceResponse } from "./service-response";
-import type { HttpMethod } from "./transport";
+import type { HttpMethod, WebSocketExchange } from "./transport";
 
 export const DEFAULT_TIMEOUT_MS = 15_000;
 export const LIBRARY_TIMEOUT_MS = 120_000;
@@ -21,6 +21,8 @@ export interface ServiceRequest extends ReadOptions {
 	timeoutMs?: number;
 	/** Statuses that the caller handles itself, so they are not mapped to errors. */
 	acceptedStatuses?: number[];
+	/** Sends a message on a WebSocket at `path`. Its reply becomes the response body. */
+	webSocket?: WebSocketExchange;
 }
 
 export type SendRequest = (request: ServiceRequest) => Promise<ServiceResponse>;

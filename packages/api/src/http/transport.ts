@@ -21,10 +21,21 @@ export interface TransportResponse {
 	body: Uint8Array;
 }
 
+/** One message on a WebSocket, and the test that tells its reply from broadcasts. */
+export interface WebSocketExchange {
+	message: string;
+	isReply(text: string): boolean;
+}
+
+export type WebSocketRequest = WebSocketExchange &
+	Pick<TransportRequest, "url" | "headers" | "allowSelfSigned" | "signal">;
+
 /**
  * Sends one request. An implementation follows no redirect, enforces
  * `MAX_RESPONSE_BYTES`, and rejects only with a `ServiceError`.
  */
 export interface HttpTransport {
 	send(request: TransportRequest): Promise<TransportResponse>;
+	/** Opens a WebSocket for one exchange, and returns the text of the reply. */
+	exchangeWebSocketMessage?(request: WebSocketRequest): Promise<string>;
 }
