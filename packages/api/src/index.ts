@@ -7,5 +7,7 @@ export * from "./http/transport";
 export * from "./service-client";
 export * from "./service-definition";
 export * from "./service-error";
+export { PLEX_ACCOUNT_URLS } from "./services/plex/sign-in";
 export * from "./services/registry";
+export * from "./sign-in";
 export * from "./test-host";

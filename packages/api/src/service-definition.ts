@@ -4,6 +4,7 @@ import type { AuthenticatorFactory } from "./http/authenticator";
 import type { HttpClient, SendRequest } from "./http/service-request";
 import type { ServiceResponse } from "./http/service-response";
 import type { ServiceError } from "./service-error";
+import type { SignInMethod } from "./sign-in";
 
 export interface ServiceStatus {
 	/** Empty when the server does not report one. */
@@ -26,6 +27,8 @@ interface BaseServiceDefinition {
 	defaultPort: number;
 	/** The first is the editor's default. */
 	authTypes: [AuthType, ...AuthType[]];
+	/** An interactive way to obtain the secret for the first of `authTypes`. */
+	signInMethod?: SignInMethod;
 	/** True when the service can run with authentication turned off. */
 	isCredentialOptional?: boolean;
 	/** True when a password has no username. */

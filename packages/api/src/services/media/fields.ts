@@ -1,0 +1,37 @@
+import * as v from "valibot";
+import { lenient } from "../../http/service-response";
+
+export const CLIENT_NAME = "Palmrack";
+export const POSTER_SIZE = { width: 300, height: 450 };
+export const RECENTLY_ADDED_COUNT = 20;
+
+/** Non-empty text. Ids, and names that consist of digits, can arrive as numbers. */
+export const textSchema = v.pipe(
+	v.union([v.string(), v.number()]),
+	v.transform(String),
+	v.nonEmpty(),
+);
+
+/** A number, which can arrive as text. An empty string is not zero. */
+export const numericSchema = v.union([
+	v.number(),
+	v.pipe(v.string(), v.nonEmpty(), v.transform(Number), v.finite()),
+]);
+
+export const optionalText = lenient(textSchema);
+export const optionalNumber = lenient(numericSchema);
+export const numberOrZero = v.fallback(numericSchema, 0);
+export const booleanOrFalse = v.fallback(v.boolean(), false);
+
+/** Converts epoch seconds to epoch milliseconds. */
+export const optionalEpochTime = lenient(
+	v.pipe(
+		numericSchema,
+		v.transform((seconds) => seconds * 1000),
+	),
+);
+
+/** Converts an ISO 8601 time to epoch milliseconds. */
+export const optionalIsoTime = lenient(
+	v.pipe(v.string(), v.transform(Date.parse), v.finite()),
+);
