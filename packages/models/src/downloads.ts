@@ -62,6 +62,17 @@ export interface DownloadHistoryEntry {
 	category?: string;
 	finishedAt?: number;
 	errorMessage?: string;
+	/** For a client that reports a code instead of `errorMessage`. */
+	failureCause?:
+		| "missingArticles"
+		| "repair"
+		| "unpack"
+		| "password"
+		| "diskSpace"
+		| "move"
+		| "fetch"
+		| "invalidFile"
+		| "duplicate";
 	canRetry: boolean;
 }
 

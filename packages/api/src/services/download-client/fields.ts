@@ -10,6 +10,12 @@ export const ADD_TIMEOUT_MS = 180_000;
 /** A number that is 0 when it is absent, malformed or a negative sentinel. */
 export const quantitySchema = v.fallback(v.pipe(v.number(), v.minValue(0)), 0);
 
+/** An object whose entries are validated later, one by one. */
+export const recordSchema = v.custom<Record<string, unknown>>(
+	(value) =>
+		typeof value === "object" && value !== null && !Array.isArray(value),
+);
+
 /** Text that is undefined when it is absent, malformed or empty. */
 export const optionalTextSchema = lenient(v.pipe(v.string(), v.nonEmpty()));
 
