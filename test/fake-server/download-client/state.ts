@@ -129,12 +129,6 @@ export function requeueHistoryEntry(
 	});
 }
 
-export function setJobsPaused(jobs: FakeJob[], isPaused: boolean): void {
-	for (const job of jobs) {
-		job.isPaused = isPaused;
-	}
-}
-
 export function getCompletedBytes(job: FakeJob): number {
 	return Math.round(job.sizeBytes * job.progress);
 }

@@ -14,7 +14,7 @@ export async function parseMultipart(request: Request): Promise<MultipartForm> {
 	parser.on("field", (name, value) => {
 		form.fields[name] = value;
 	});
-	parser.on("file", (name, stream, { filename }) => {
+	parser.on("file", (name, stream, { filename = "" }) => {
 		const chunks: Buffer[] = [];
 		stream.on("data", (chunk) => chunks.push(chunk));
 		stream.on("end", () => {

@@ -14,7 +14,6 @@ import {
 	moveFakeJob,
 	removeFakeJob,
 	requeueHistoryEntry,
-	setJobsPaused,
 } from "../download-client/state";
 import {
 	parseMultipart,
@@ -75,7 +74,7 @@ function editJob(
 	if (name === "delete") {
 		removeFakeJob(state, job, { deletesData: del_files === "1" });
 	} else {
-		setJobsPaused([job], name === "pause");
+		job.isPaused = name === "pause";
 	}
 	return { status: true, nzo_ids: [value] };
 }
