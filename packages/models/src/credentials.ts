@@ -10,7 +10,7 @@ export const authTypes = [
 export type AuthType = (typeof authTypes)[number];
 
 const loginSchema = v.object({
-	username: v.optional(v.string(), ""),
+	username: v.string(),
 	password: v.string(),
 });
 export type Login = v.InferOutput<typeof loginSchema>;

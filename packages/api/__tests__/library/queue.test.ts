@@ -58,16 +58,14 @@ describe("getQueue", () => {
 
 	it("reads every page, including downloads that match no title", async () => {
 		const { fake, library } = await startLibraryManager(radarr);
-		fake.state.queue = fake.state.queue
-			.slice(0, 1)
-			.flatMap((download) =>
-				range(1, 501).map((id) => ({
-					...download,
-					id,
-					downloadId: `SABnzbd_nzo_${id}`,
-					locations: [],
-				})),
-			);
+		fake.state.queue = fake.state.queue.slice(0, 1).flatMap((download) =>
+			range(1, 501).map((id) => ({
+				...download,
+				id,
+				downloadId: `SABnzbd_nzo_${id}`,
+				locations: [],
+			})),
+		);
 
 		const { items } = await library.getQueue();
 

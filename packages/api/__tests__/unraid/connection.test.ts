@@ -45,11 +45,9 @@ describe("Unraid connection", () => {
 	it("does not identify another GraphQL server as Unraid", async () => {
 		const { server } = await connectToUnraid();
 		server.intercept((_request, response) => {
-			response
-				.status(400)
-				.json({
-					errors: [{ extensions: { code: "GRAPHQL_VALIDATION_FAILED" } }],
-				});
+			response.status(400).json({
+				errors: [{ extensions: { code: "GRAPHQL_VALIDATION_FAILED" } }],
+			});
 		});
 
 		await expect(
