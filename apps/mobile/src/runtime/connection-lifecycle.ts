@@ -1,0 +1,56 @@
+import type { Connection, ConnectionSecrets, Host } from "@palmrack/models";
+import {
+	type ConnectionDraft,
+	deleteConnectionAtom,
+	findConnection,
+	saveConnectionAtom,
+	writeConnectionAtom,
+} from "@palmrack/state";
+import type { AppRuntime } from "./app-runtime";
+
+/** A connection as the editor produces it. */
+export interface ConnectionInput {
+	draft: ConnectionDraft;
+	secrets: ConnectionSecrets;
+	/** Hosts that have just rejected this password in a Test. */
+	rejectedHosts?: Host[];
+}
+
+function removeCachedData(
+	{ queryClient, snapshots }: AppRuntime,
+	connectionId: string,
+): void {
+	queryClient.removeQueries({ queryKey: [connectionId] });
+	snapshots.removeConnection(connectionId);
+}
+
+export async function saveConnection(
+	runtime: AppRuntime,
+	{ draft, secrets, rejectedHosts }: ConnectionInput,
+): Promise<void> {
+	const previous = findConnection(runtime.store, draft.id);
+	await runtime.store.set(saveConnectionAtom, draft, secrets, rejectedHosts);
+	// A new address can be another server, on which the cached ids mean other items.
+	if (previous && previous.primaryUrl !== draft.primaryUrl) {
+		removeCachedData(runtime, draft.id);
+		await runtime.dependencies.imageCache.clear();
+	}
+	void runtime.queryClient.invalidateQueries({ queryKey: [draft.id] });
+}
+
+export function setConnectionEnabled(
+	{ store }: AppRuntime,
+	connection: Connection,
+	enabled: boolean,
+): void {
+	store.set(writeConnectionAtom, { ...connection, enabled });
+}
+
+export async function deleteConnection(
+	runtime: AppRuntime,
+	connectionId: string,
+): Promise<void> {
+	await runtime.store.set(deleteConnectionAtom, connectionId);
+	runtime.clients.removeClient(connectionId);
+	removeCachedData(runtime, connectionId);
+}
