@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { refreshVisibleResources } from "../../queries/resource";
+import type { ResourceState } from "../../queries/use-resource";
+import { useRuntime } from "../../runtime/runtime-context";
+import { ScrollPage } from "../screen/scroll-page";
+import { ListSkeleton } from "./list-skeleton";
+import { ResourceError, ResourceNotice } from "./resource-notice";
+
+interface ResourceViewProps<Data> {
+	state: ResourceState<Data>;
+	skeleton?: ReactNode;
+	children(data: Data): ReactNode;
+}
+
+/** One section's data, or its skeleton, or its error with Retry. */
+export function ResourceView<Data>({
+	state,
+	skeleton,
+	children,
+}: ResourceViewProps<Data>) {
+	if (state.data !== undefined) {
+		return children(state.data);
+	}
+	return state.error ? (
+		<ResourceError state={state} isCompact />
+	) : (
+		(skeleton ?? <ListSkeleton rowCount={2} />)
+	);
+}
+
+/** A scrolling page around one main resource. A pull also refreshes the connection's other visible resources. */
+export function ResourcePage<Data>({
+	state,
+	skeleton,
+	maxWidth,
+	children,
+}: ResourceViewProps<Data> & { maxWidth?: number }) {
+	const runtime = useRuntime();
+	const hasFailed = state.data === undefined && state.error;
+	return (
+		<ScrollPage
+			maxWidth={maxWidth}
+			onRefresh={() => refreshVisibleResources(runtime, state.connectionId)}
+		>
+			<ResourceNotice state={state} />
+			{hasFailed ? (
+				<ResourceError state={state} />
+			) : (
+				<ResourceView state={state} skeleton={skeleton ?? <ListSkeleton />}>
+					{children}
+				</ResourceView>
+			)}
+		</ScrollPage>
+	);
+}

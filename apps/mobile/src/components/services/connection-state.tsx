@@ -1,0 +1,55 @@
+import type { Connection, ConnectionHealth } from "@palmrack/models";
+import { getHealthAtom } from "@palmrack/state";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StatusBadge } from "../../primitives/badge";
+import type { Tone } from "../../theme/colors";
+
+const stateTones = {
+	checking: "secondary",
+	primary: "success",
+	fallback: "accent",
+	offline: "warning",
+	error: "error",
+	disabled: "secondary",
+} satisfies Record<string, Tone>;
+
+export function getConnectionState(
+	{ enabled }: Connection,
+	{ activeHost, lastError }: ConnectionHealth,
+): keyof typeof stateTones {
+	if (!enabled) {
+		return "disabled";
+	}
+	if (activeHost !== "none") {
+		return activeHost ?? "checking";
+	}
+	return lastError?.code === "unreachable" || lastError?.code === "timeout"
+		? "offline"
+		: "error";
+}
+
+/** Returns the connection's state or, while it is online, its active host. */
+export function useConnectionState(connection: Connection): {
+	label: string;
+	tone: Tone;
+} {
+	const { t } = useTranslation();
+	const state = getConnectionState(
+		connection,
+		useAtomValue(getHealthAtom(connection.id)),
+	);
+	const isOnlyHost = state === "primary" && !connection.fallbackUrl;
+	return {
+		label: t(`services.state.${isOnlyHost ? "online" : state}`),
+		tone: stateTones[state],
+	};
+}
+
+export function ConnectionStateBadge({
+	connection,
+}: {
+	connection: Connection;
+}) {
+	return <StatusBadge {...useConnectionState(connection)} />;
+}
