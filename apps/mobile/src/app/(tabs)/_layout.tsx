@@ -1,0 +1,10 @@
+import { Tabs } from "expo-router";
+
+// Each screen draws the tab bar itself, above the content that the bar blurs.
+export default function MainTabsLayout() {
+	return (
+		<Tabs tabBar={() => null} screenOptions={{ headerShown: false }}>
+			<Tabs.Screen name="index" />
+		</Tabs>
+	);
+}

@@ -1,0 +1,15 @@
+import { Stack } from "expo-router";
+import { AppShell } from "../pages/shell/app-shell";
+
+export { CrashPage as ErrorBoundary } from "../pages/shell/crash-page";
+
+/** Puts the main tabs under a screen that a link opens, so Back has a target. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout() {
+	return (
+		<AppShell>
+			<Stack screenOptions={{ headerShown: false }} />
+		</AppShell>
+	);
+}

@@ -1,0 +1,1 @@
+export { PickerPage as default } from "../../../pages/connections/picker-page";

@@ -1,0 +1,70 @@
+import type { HostTestResult } from "@palmrack/api";
+import { type UseFormReturn, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { Action } from "../../actions/action";
+import { ActionButton } from "../../components/action-button";
+import { Notice } from "../../components/notice";
+import { BottomBar } from "../../components/screen/bottom-bar";
+import { HStack, VStack } from "../../primitives/stack";
+import { describeFailure } from "../../runtime/describe-error";
+import type { ConnectionFormValues } from "./connection-form";
+
+interface EditorBarProps {
+	form: UseFormReturn<ConnectionFormValues>;
+	testResults: HostTestResult[];
+	testAction: Action;
+	saveAction: Action;
+}
+
+export function EditorBar({
+	form,
+	testResults,
+	testAction,
+	saveAction,
+}: EditorBarProps) {
+	const { t } = useTranslation();
+	const authType = useWatch({ control: form.control, name: "authType" });
+	const describeResult = (result: HostTestResult) => {
+		if (!result.isOk) {
+			return describeFailure(result.failure, authType);
+		}
+		return result.version
+			? t("editor.connectedVersion", { version: result.version })
+			: t("editor.connected");
+	};
+	return (
+		<BottomBar>
+			<View style={styles.content}>
+				{testResults.length > 0 && (
+					<ScrollView style={styles.results}>
+						<VStack gap={1}>
+							{testResults.map((result) => (
+								<Notice
+									key={result.host}
+									tone={result.isOk ? "success" : "error"}
+									title={t(`services.state.${result.host}`)}
+									message={describeResult(result)}
+								/>
+							))}
+						</VStack>
+					</ScrollView>
+				)}
+				<HStack>
+					<ActionButton action={testAction} isFlexible />
+					<ActionButton action={saveAction} variant="primary" isFlexible />
+				</HStack>
+			</View>
+		</BottomBar>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	content: {
+		gap: theme.spacing(1.5),
+		paddingHorizontal: theme.spacing(2),
+		paddingVertical: theme.spacing(1.5),
+	},
+	results: { maxHeight: 240 },
+}));

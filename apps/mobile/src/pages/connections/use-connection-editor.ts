@@ -1,0 +1,141 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import type { HostTestResult } from "@palmrack/api";
+import { usesPassword } from "@palmrack/models";
+import { readConnectionSecrets } from "@palmrack/state";
+import { isEqual, union } from "es-toolkit";
+import { usePreventRemove } from "expo-router";
+import { useEffect, useState } from "react";
+import { type Resolver, useForm, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { useGoHomeAction } from "../../actions/navigation";
+import { useLocalAction } from "../../actions/use-local-action";
+import { SuccessIcon, TestIcon } from "../../primitives/icons";
+import {
+	type ConnectionInput,
+	saveConnection,
+} from "../../runtime/connection-lifecycle";
+import { confirmDiscard } from "../../runtime/overlays";
+import { useRuntime } from "../../runtime/runtime-context";
+import { testConnection } from "../../runtime/test-connection";
+import {
+	type ConnectionFormValues,
+	type EditorTarget,
+	getFormValues,
+	toConnectionInput,
+} from "./connection-form";
+import { createConnectionFormSchema } from "./connection-form-schema";
+
+/** Adds what a Test of the same values has shown about each host. */
+function applyTestResults(
+	{ draft, secrets }: ConnectionInput,
+	results: HostTestResult[],
+): ConnectionInput {
+	const exemptHosts = results
+		.filter((result) => result.isOk && result.isIdentityExempt)
+		.map(({ host }) => host);
+	const rejectingHosts = results
+		.filter(
+			(result) => !result.isOk && result.failure.code === "authentication",
+		)
+		.map(({ host }) => host);
+	return {
+		draft: {
+			...draft,
+			identityExemptHosts: union(draft.identityExemptHosts, exemptHosts),
+		},
+		secrets,
+		rejectedHosts: usesPassword(secrets.credentials.authType)
+			? rejectingHosts
+			: [],
+	};
+}
+
+function createResolver(target: EditorTarget): Resolver<ConnectionFormValues> {
+	return (values, context, options) =>
+		valibotResolver(createConnectionFormSchema(target, values))(
+			values,
+			context,
+			options,
+		);
+}
+
+/** Asks before the screen is left with `isDirty` input. Returns a function that lifts the guard. */
+function useDiscardGuard(isDirty: boolean): () => void {
+	const { store } = useRuntime();
+	const [isLeaving, setIsLeaving] = useState(false);
+	const disablePrevention = usePreventRemove(
+		isDirty && !isLeaving,
+		async ({ repeat }) => {
+			if (await confirmDiscard(store)) {
+				setIsLeaving(true);
+				repeat();
+			}
+		},
+	);
+	return () => {
+		setIsLeaving(true);
+		disablePrevention();
+	};
+}
+
+export function useConnectionEditor(
+	target: EditorTarget,
+	prefilledValues?: Partial<ConnectionFormValues>,
+) {
+	const { t } = useTranslation();
+	const { store } = useRuntime();
+	const goHomeAction = useGoHomeAction();
+	const [defaultValues] = useState(() => ({
+		...getFormValues(
+			target,
+			target.stored && readConnectionSecrets(store, target.stored),
+		),
+		...prefilledValues,
+	}));
+	const form = useForm({ defaultValues, resolver: createResolver(target) });
+	const liftDiscardGuard = useDiscardGuard(
+		useFormState({ control: form.control }).isDirty,
+	);
+	const [testResults, setTestResults] = useState<HostTestResult[]>([]);
+	useEffect(
+		() =>
+			form.subscribe({
+				formState: { values: true },
+				callback: () => setTestResults([]),
+			}),
+		[form],
+	);
+
+	const leaveEditor = () => {
+		liftDiscardGuard();
+		goHomeAction.run();
+	};
+	const testAction = useLocalAction({
+		label: t("editor.test"),
+		icon: TestIcon,
+		perform: (runtime) =>
+			form.handleSubmit(async (values) => {
+				Keyboard.dismiss();
+				setTestResults([]);
+				const input = toConnectionInput(target, values);
+				const results = await testConnection(runtime, input);
+				if (isEqual(input, toConnectionInput(target, form.getValues()))) {
+					setTestResults(results);
+				}
+			})(),
+	});
+	const saveAction = useLocalAction({
+		label: t("common.save"),
+		icon: SuccessIcon,
+		perform: (runtime) =>
+			form.handleSubmit(async (values) => {
+				await saveConnection(
+					runtime,
+					applyTestResults(toConnectionInput(target, values), testResults),
+				);
+				leaveEditor();
+			})(),
+	});
+	return { form, testResults, testAction, saveAction, leaveEditor };
+}

@@ -1,0 +1,3 @@
+import type { ServiceTab } from "../../components/services/service-tab";
+
+export const nasTabs: ServiceTab[] = [];
