@@ -1,0 +1,99 @@
+import path from "node:path";
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import firebase from "./firebase-files.js";
+
+const APPLICATION_ID = "app.palmrack";
+const DARK_BACKGROUND = "#242120";
+const LIGHT_BACKGROUND = "#efefef";
+
+/** `appDirectory` is this file's directory, so that dev/ can reuse the assets and plugins. */
+export function createAppConfig(
+	appDirectory: string,
+	applicationId: string,
+): ExpoConfig {
+	const resolvePath = (relativePath: string) =>
+		path.join(appDirectory, relativePath);
+	return {
+		name: "Palmrack",
+		slug: "palmrack",
+		version: "1.0.0",
+		scheme: "palmrack",
+		platforms: ["ios", "android"],
+		icon: resolvePath("assets/icon.png"),
+		userInterfaceStyle: "automatic",
+		updates: { enabled: false },
+		ios: {
+			bundleIdentifier: applicationId,
+			supportsTablet: true,
+			entitlements: { "com.apple.developer.networking.wifi-info": true },
+			infoPlist: {
+				// NSAllowsLocalNetworking would override this key, and it excludes VPN addresses and DNS names.
+				NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+				NSLocalNetworkUsageDescription:
+					"Palmrack connects to the servers on your home network.",
+			},
+		},
+		android: {
+			package: applicationId,
+			adaptiveIcon: {
+				foregroundImage: resolvePath("assets/adaptive-icon.png"),
+				monochromeImage: resolvePath("assets/adaptive-icon.png"),
+				backgroundColor: DARK_BACKGROUND,
+			},
+			permissions: ["android.permission.ACCESS_WIFI_STATE"],
+			blockedPermissions: [
+				"android.permission.READ_EXTERNAL_STORAGE",
+				"android.permission.WRITE_EXTERNAL_STORAGE",
+				"android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
+			],
+		},
+		plugins: [
+			["expo-router", { sitemap: false }],
+			"expo-secure-store",
+			"expo-web-browser",
+			[
+				"expo-location",
+				{
+					locationWhenInUsePermission:
+						"Palmrack reads the Wi-Fi name to choose your server's home address. It never uses your position.",
+					locationAlwaysAndWhenInUsePermission: false,
+					locationAlwaysPermission: false,
+				},
+			],
+			[
+				"expo-splash-screen",
+				{
+					image: resolvePath("assets/splash-icon.png"),
+					imageWidth: 180,
+					backgroundColor: LIGHT_BACKGROUND,
+					dark: { backgroundColor: DARK_BACKGROUND },
+				},
+			],
+			resolvePath("plugins/with-network-security.js"),
+			resolvePath("plugins/with-self-signed-trust.js"),
+		],
+		experiments: { typedRoutes: true, reactCompiler: true },
+	};
+}
+
+function addCrashlytics(config: ExpoConfig): ExpoConfig {
+	return {
+		...config,
+		ios: { ...config.ios, googleServicesFile: firebase.firebaseFiles.ios },
+		android: {
+			...config.android,
+			googleServicesFile: firebase.firebaseFiles.android,
+		},
+		plugins: [
+			...(config.plugins ?? []),
+			["@react-native-firebase/app", { ios: { disableSPM: true } }],
+			"@react-native-firebase/crashlytics",
+		],
+		extra: { ...config.extra, hasCrashlytics: true },
+	};
+}
+
+export default function getConfig({ projectRoot }: ConfigContext): ExpoConfig {
+	const config = createAppConfig(projectRoot, APPLICATION_ID);
+	return firebase.hasFirebaseFiles ? addCrashlytics(config) : config;
+}

@@ -1,0 +1,16 @@
+import type { SecretStore } from "@palmrack/state";
+import {
+	AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+	deleteItemAsync,
+	getItem,
+	setItem,
+} from "expo-secure-store";
+
+// The default, WHEN_UNLOCKED, would block background refresh on a locked phone.
+const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secretStore: SecretStore = {
+	get: (key) => getItem(key, options) ?? undefined,
+	set: (key, value) => setItem(key, value, options),
+	remove: (key) => deleteItemAsync(key, options),
+};

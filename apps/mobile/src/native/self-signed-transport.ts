@@ -1,0 +1,67 @@
+import {
+	MAX_RESPONSE_BYTES,
+	ServiceError,
+	type TransportRequest,
+	type TransportResponse,
+	toNetworkError,
+} from "@palmrack/api";
+import { mapKeys } from "es-toolkit";
+import BlobUtil from "react-native-blob-util";
+import { fromByteArray, toByteArray } from "react-native-quick-base64";
+
+/** Longer than any request's own timeout, which aborts through the signal. */
+const NATIVE_TIMEOUT_MS = 600_000;
+
+/** Sends `request` without verifying the certificate. expo/fetch has no such option. */
+export async function sendSelfSignedRequest({
+	url,
+	method,
+	headers,
+	body,
+	signal,
+	onHeaders,
+}: TransportRequest): Promise<TransportResponse> {
+	// Bodies cross the native boundary as Base64. The library strips the ";base64" suffix.
+	const task = BlobUtil.config({
+		trusty: true,
+		followRedirect: false,
+		timeout: NATIVE_TIMEOUT_MS,
+	}).fetch(
+		method,
+		url,
+		{
+			...headers,
+			"rnfb-response": "base64",
+			...(body && { "content-type": `${headers["content-type"]};base64` }),
+		},
+		body && fromByteArray(body),
+	);
+	let isTooLarge = false;
+	task.progress((receivedByteCount, totalByteCount) => {
+		onHeaders?.();
+		if (
+			Math.max(Number(receivedByteCount), Number(totalByteCount)) >
+			MAX_RESPONSE_BYTES
+		) {
+			isTooLarge = true;
+			task.cancel();
+		}
+	});
+	signal.addEventListener("abort", () => task.cancel());
+	try {
+		const response = await task;
+		const { status, headers: responseHeaders } = response.info();
+		return {
+			status,
+			headers: mapKeys<Record<string, string>, string>(
+				responseHeaders,
+				(_value, name) => name.toLowerCase(),
+			),
+			body: toByteArray(response.data ?? ""),
+		};
+	} catch (error) {
+		throw isTooLarge
+			? new ServiceError("responseTooLarge")
+			: toNetworkError(error);
+	}
+}
