@@ -1,0 +1,18 @@
+import path from "node:path";
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import { createAppConfig } from "../apps/mobile/app.config.ts";
+
+export default function getConfig({ projectRoot }: ConfigContext): ExpoConfig {
+	const config = createAppConfig(
+		path.join(projectRoot, "../apps/mobile"),
+		"app.palmrack.dev",
+	);
+	return {
+		...config,
+		name: "Palmrack (Dev)",
+		scheme: "palmrack-dev",
+		platforms: ["ios", "android", "web"],
+		// Route types are generated from apps/mobile, which owns the routes.
+		experiments: { ...config.experiments, typedRoutes: false },
+	};
+}

@@ -1,0 +1,40 @@
+import { serviceKinds } from "@palmrack/models";
+import type { FakeFactory } from "@palmrack/test/fake-server/fake-service";
+import { listen } from "@palmrack/test/fake-server/listen";
+import { fakeFactories } from "@palmrack/test/fake-server/registry";
+import { DEV_LOGIN, type DevService } from "./environment";
+import { previewMiddleware } from "./preview/middleware";
+
+const TICK_SECONDS = 1;
+
+interface FakeServicesOptions {
+	host: string;
+	/** The port of the first kind; the others follow in order. Without it, each takes any free port. */
+	firstPort?: number;
+}
+
+/** Starts one fake per kind. They run until the process exits. */
+export function startFakeServices({
+	host,
+	firstPort,
+}: FakeServicesOptions): Promise<DevService[]> {
+	const fakes = Object.values<FakeFactory>(fakeFactories).map((createFake) =>
+		createFake(DEV_LOGIN),
+	);
+	setInterval(() => {
+		for (const fake of fakes) {
+			fake.advanceTime?.(TICK_SECONDS);
+		}
+	}, TICK_SECONDS * 1000);
+	return Promise.all(
+		fakes.map(async (fake) => {
+			const port = firstPort && firstPort + serviceKinds.indexOf(fake.kind);
+			const { url } = await listen(fake, {
+				host,
+				port,
+				middleware: previewMiddleware,
+			});
+			return { kind: fake.kind, url, credentials: fake.credentials };
+		}),
+	);
+}

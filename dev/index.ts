@@ -1,0 +1,37 @@
+import "./preview/text-input-state";
+import { registerApp } from "@palmrack/mobile/src/root";
+import { createRuntime } from "@palmrack/mobile/src/runtime/app-runtime";
+import { createMMKV } from "react-native-mmkv";
+import type { DevEnvironment } from "./environment";
+import { createPreviewTransport } from "./preview/transport";
+import { seedApp } from "./seed";
+import { createStandIns } from "./stand-ins";
+import { createSecretStore } from "./stand-ins/storage";
+
+const environment: DevEnvironment = JSON.parse(
+	process.env.EXPO_PUBLIC_DEV_ENVIRONMENT ?? "",
+);
+
+// Storage survives a reload. Each `npm run dev` starts new fakes, so it also starts with new storage.
+const runStorage = createMMKV({ id: "run" });
+const isNewRun = runStorage.getString("id") !== environment.runId;
+runStorage.set("id", environment.runId);
+
+function openStorage(id: string) {
+	const storage = createMMKV({ id });
+	if (isNewRun) {
+		storage.clearAll();
+	}
+	return storage;
+}
+
+const runtime = createRuntime({
+	...createStandIns(createPreviewTransport()),
+	recordStorage: openStorage("records"),
+	snapshotStorage: openStorage("snapshots"),
+	secretStore: createSecretStore(openStorage("secrets")),
+});
+if (isNewRun && !environment.isEmpty) {
+	seedApp(runtime, environment.services);
+}
+registerApp(runtime);

@@ -1,0 +1,39 @@
+import type { FileContent } from "@palmrack/api";
+import type { InputFile, OutputFile } from "@palmrack/mobile/src/dependencies";
+import { createId } from "@palmrack/state";
+
+export function createFileAccess() {
+	/** The picker returns these in order, and then reports a cancellation. */
+	const pickerResults: FileContent[] = [];
+	const chunksByUri = new Map<string, Uint8Array[]>();
+	return {
+		pickerResults,
+		chunksByUri,
+		async pickFile(): Promise<InputFile | undefined> {
+			const file = pickerResults.shift();
+			return (
+				file && {
+					name: file.name,
+					sizeBytes: file.bytes.length,
+					readBytes: async (offset, length) =>
+						file.bytes.slice(offset, offset + length),
+					release: () => undefined,
+				}
+			);
+		},
+		createTemporaryFile(name: string): OutputFile {
+			const uri = `memory://${createId()}`;
+			const chunks: Uint8Array[] = [];
+			chunksByUri.set(uri, chunks);
+			return {
+				name,
+				uri,
+				async appendBytes(bytes) {
+					chunks.push(Uint8Array.from(bytes));
+				},
+				remove: () => chunksByUri.delete(uri),
+			};
+		},
+		removeTemporaryFiles: () => chunksByUri.clear(),
+	};
+}

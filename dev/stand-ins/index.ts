@@ -1,0 +1,31 @@
+import type { HttpTransport } from "@palmrack/api";
+import type { AppDependencies } from "@palmrack/mobile/src/dependencies";
+import { createFileAccess } from "./file-access";
+import { createImageCache } from "./image-cache";
+import { createNetworkMonitor } from "./network-monitor";
+import { createMemoryStorage, createSecretStore } from "./storage";
+import {
+	createBrowser,
+	createClipboard,
+	createCrashReporter,
+	createShareSheet,
+} from "./system-services";
+
+/** Returns in-memory dependencies. Each also exposes what a test needs to drive or inspect it. */
+export function createStandIns(transport: HttpTransport) {
+	return {
+		transport,
+		// Without a running fake of the account service, web sign-in has no address to contact.
+		accountUrls: { pinsBaseUrl: "", resourcesBaseUrl: "", signInPageUrl: "" },
+		recordStorage: createMemoryStorage(),
+		snapshotStorage: createMemoryStorage(),
+		secretStore: createSecretStore(createMemoryStorage()),
+		networkMonitor: createNetworkMonitor(),
+		imageCache: createImageCache(),
+		fileAccess: createFileAccess(),
+		shareSheet: createShareSheet(),
+		browser: createBrowser(),
+		clipboard: createClipboard(),
+		crashReporter: createCrashReporter(),
+	} satisfies AppDependencies;
+}
