@@ -18,14 +18,12 @@ export function createUnraidFake(
 		// As upstream, validation precedes authentication, and a wrong key is an HTTP 200.
 		const validationErrors = validate(schema, document);
 		if (validationErrors.length > 0) {
-			response
-				.status(400)
-				.json({
-					errors: validationErrors.map(({ message }) => ({
-						message,
-						extensions: { code: "GRAPHQL_VALIDATION_FAILED" },
-					})),
-				});
+			response.status(400).json({
+				errors: validationErrors.map(({ message }) => ({
+					message,
+					extensions: { code: "GRAPHQL_VALIDATION_FAILED" },
+				})),
+			});
 			return;
 		}
 		if (request.get("x-api-key") !== secret) {

@@ -90,12 +90,10 @@ export function sendError(
 	status: number,
 	message: string,
 ): void {
-	response
-		.status(status)
-		.json({
-			message,
-			description: `NzbDroneClientException: ${message}\n   at Controller.Execute()`,
-		});
+	response.status(status).json({
+		message,
+		description: `NzbDroneClientException: ${message}\n   at Controller.Execute()`,
+	});
 }
 
 export function sendValidationError(
