@@ -83,6 +83,7 @@ export function filterReleases(
 	);
 }
 
+/** Does not count `isRejectedHidden`, which has its own control. */
 export function countReleaseFilters(filters: ReleaseFilters): number {
 	return [
 		filters.qualities.length,
@@ -90,7 +91,6 @@ export function countReleaseFilters(filters: ReleaseFilters): number {
 		filters.protocol,
 		filters.minSizeBytes || filters.maxSizeBytes,
 		filters.minSeeders,
-		filters.isRejectedHidden,
 	].filter(Boolean).length;
 }
 
