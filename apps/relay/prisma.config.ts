@@ -11,5 +11,4 @@ export default definePrismaConfig({
 		contract: "./src/prisma/contract.prisma",
 		db: { connection: process.env.DATABASE_URL },
 	}),
-	skills: { check: false },
 });

@@ -1,5 +1,5 @@
 import { redactHealthMessage } from "@palmrack/models";
-import { joinFacts } from "@palmrack/utils";
+import { formatEpisodeNumber, joinFacts } from "@palmrack/utils";
 import * as v from "valibot";
 import type { AlertContent } from "../../alert/alert-content";
 import { createTestAlert } from "./test-alert";
@@ -70,8 +70,10 @@ function formatEpisodes({ episodes = [] }: ServarrPayload): string | undefined {
 	if (!firstEpisode) {
 		return undefined;
 	}
-	const padNumber = (value: number) => String(value).padStart(2, "0");
-	const code = `S${padNumber(firstEpisode.seasonNumber)}E${padNumber(firstEpisode.episodeNumber)}`;
+	const code = formatEpisodeNumber(
+		firstEpisode.seasonNumber,
+		firstEpisode.episodeNumber,
+	);
 	return otherEpisodes.length > 0
 		? `${code} and ${otherEpisodes.length} more`
 		: joinFacts(code, firstEpisode.title);
