@@ -108,7 +108,7 @@ export function createNotificationRouter(
 		requireUniqueName,
 		sendTestEvent,
 		(_request, response) => {
-			response.json({});
+			response.status(appName === "Radarr" ? 204 : 200).end();
 		},
 	);
 	router.put(
