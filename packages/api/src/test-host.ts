@@ -23,7 +23,7 @@ async function passesIdentityCheck(
 	try {
 		return session.hasVerifiedTls || (await session.checkIdentity(signal));
 	} catch (error) {
-		// An authenticating proxy redirects or drops a request that lacks its headers.
+		// An authenticating proxy can drop a request that lacks its headers.
 		if (error instanceof ServiceError) {
 			return false;
 		}

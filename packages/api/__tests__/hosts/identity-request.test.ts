@@ -7,7 +7,11 @@ import {
 	PRIMARY_URL,
 	respondAsPrimary,
 } from "../support/memory-client";
-import { dropConnection, respondWith } from "../support/memory-transport";
+import {
+	dropConnection,
+	redirectTo,
+	respondWith,
+} from "../support/memory-transport";
 
 function createCellularClient(connection?: Partial<ClientConnection>) {
 	return createMemoryClient({
@@ -56,6 +60,15 @@ describe("the identity request", () => {
 		});
 
 		expect(listUrls()).toEqual([`${PRIMARY_URL}/identity`]);
+	});
+
+	it("takes a redirect to another host for an unrelated device", async () => {
+		const { selector, routes } = createCellularClient();
+		routes[PRIMARY_URL] = redirectTo("https://portal.example.test");
+
+		await expect(selector.selectHost()).rejects.toMatchObject({
+			reason: "identityMismatch",
+		});
 	});
 
 	it("does not let an unrelated device hide the failure of the first choice", async () => {

@@ -1,6 +1,7 @@
 import type { RequestHandler } from "express";
 import { describe, expect, it } from "vitest";
 import { createProwlarrFake } from "../../../../test/fake-server/prowlarr";
+import { createQbittorrentFake } from "../../../../test/fake-server/qbittorrent";
 import { createClientOptions } from "../../../../test/support/test-client";
 import { startFake } from "../../../../test/support/test-server";
 import { testHost } from "../../src/test-host";
@@ -62,6 +63,25 @@ describe("testHost", () => {
 			expect(result).toMatchObject({
 				failure: { reason: "wrongService", detail: "Prowlarr" },
 			});
+		},
+	);
+
+	it.each([
+		[true, 1],
+		[false, 0],
+	])(
+		"with allowSelfSigned %s logs out %i times, because only that transport shares the native cookies",
+		async (allowSelfSigned, logoutCount) => {
+			const fake = await startFake(createQbittorrentFake);
+
+			await testHost(
+				createClientOptions(fake, { connection: { allowSelfSigned } }),
+				"primary",
+			);
+
+			expect(
+				fake.requests.filter(({ path }) => path.endsWith("/logout")),
+			).toHaveLength(logoutCount);
 		},
 	);
 

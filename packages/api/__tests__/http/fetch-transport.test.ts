@@ -121,6 +121,12 @@ describe("createFetchTransport", () => {
 				"java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.",
 			),
 		],
+		[
+			"unreachable",
+			new Error(
+				"javax.net.ssl.SSLException: Read error: Software caused connection abort",
+			),
+		],
 		["unreachable", new Error(`Failed to connect to ${EXAMPLE_URL}`)],
 	])("reports only the code %s for %s", async (code, error) => {
 		const failingTransport = createFetchTransport(() => Promise.reject(error));

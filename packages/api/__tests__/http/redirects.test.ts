@@ -30,6 +30,18 @@ describe("a redirect", () => {
 		},
 	);
 
+	it("that sets a cookie is followed with that cookie", async () => {
+		const { http, routes, requests } = createMemoryClient();
+		routes[ITEMS_URL] = respondWith(302, "", {
+			location: "/items/",
+			"set-cookie": "proxy=1",
+		});
+
+		await http.read(ITEMS);
+
+		expect(requests.at(-1)?.headers.cookie).toBe("proxy=1");
+	});
+
 	it("that adds a base path is skipped by later requests", async () => {
 		const { http, routes, listUrls } = createMemoryClient();
 		routes[`${PRIMARY_URL}/status`] = redirectTo("/sonarr/status");

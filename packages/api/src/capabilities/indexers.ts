@@ -25,6 +25,6 @@ export interface IndexersCapability {
 		search: IndexerSearch,
 		options?: ReadOptions,
 	): Promise<List<Release>>;
-	/** Takes a release of the latest search. Fails with the reason `expired` once that result is dropped. */
+	/** Fails with the reason `expired` once the manager has dropped the search result. */
 	grabRelease(releaseId: string): Promise<void>;
 }

@@ -74,6 +74,14 @@ export class HostSelector {
 		return this.pendingSelection;
 	}
 
+	/** Probes the hosts, unless a selection has already moved away from `failedHost`. */
+	async replaceHost(failedHost: Host): Promise<HostSelection> {
+		const { selection } = this;
+		return selection && selection.host !== failedHost
+			? selection
+			: this.selectHost();
+	}
+
 	/** Discards the active host, so later calls wait for the outcome. `onHealthChange` reports it. */
 	selectHostInBackground(): void {
 		this.selection = undefined;

@@ -98,7 +98,7 @@ export class ConnectionHttpClient implements HttpClient {
 			if (!isHostFailure(error)) {
 				throw error;
 			}
-			const selection = await this.selector.selectHost();
+			const selection = await this.selector.replaceHost(host);
 			// On the same host, only a dropped connection can succeed at once.
 			if (selection.host === host && error.code !== "unreachable") {
 				throw error;

@@ -8,6 +8,9 @@ import {
 } from "./web-socket";
 
 const TLS_ERROR_PATTERN = /certificate|CertPath|\bSSL|\bTLS/;
+/** Android reports a connection that drops after its handshake as an `SSLException` too. */
+const DROPPED_CONNECTION_PATTERN =
+	/connection (reset|abort|timed out)|broken pipe/i;
 
 /** Replaces a platform's network error, whose message can contain the URL, with a fixed code. */
 export function toNetworkError(error: unknown): ServiceError {
@@ -16,9 +19,10 @@ export function toNetworkError(error: unknown): ServiceError {
 	}
 	const cause =
 		typeof error === "object" && error && "cause" in error ? error.cause : "";
-	return new ServiceError(
-		TLS_ERROR_PATTERN.test(`${error} ${cause}`) ? "tls" : "unreachable",
-	);
+	const text = `${error} ${cause}`;
+	const isTlsError =
+		TLS_ERROR_PATTERN.test(text) && !DROPPED_CONNECTION_PATTERN.test(text);
+	return new ServiceError(isTlsError ? "tls" : "unreachable");
 }
 
 function readHeaders(response: Response): Record<string, string> {

@@ -24,6 +24,22 @@ import type {
 export type ChannelRequest = ServiceRequest &
 	Pick<TransportRequest, "signal" | "onHeaders">;
 
+function buildHeaders(
+	{ body, headers = {} }: Pick<ServiceRequest, "body" | "headers">,
+	cookieJar: CookieJar,
+): Record<string, string> {
+	const lowerCaseHeaders = mapKeys(headers, (_value, name) =>
+		name.toLowerCase(),
+	);
+	const cookie = cookieJar.getHeader(lowerCaseHeaders.cookie);
+	return {
+		accept: "application/json",
+		...(body && { "content-type": body.contentType }),
+		...lowerCaseHeaders,
+		...(cookie && { cookie }),
+	};
+}
+
 /** Sends requests to one host, with its custom headers, cookies and redirect rules. */
 export class HostChannel {
 	private readonly config: HostConfig;
@@ -42,34 +58,29 @@ export class HostChannel {
 		this.baseUrl = this.config.baseUrl;
 	}
 
-	async send(request: ChannelRequest): Promise<ServiceResponse> {
-		const cookie = this.cookieJar.getHeader(this.config.headers.cookie);
-		const headers = {
-			...this.config.headers,
-			...(cookie && { cookie }),
-			...request.headers,
-		};
-		const response = await this.sendAnonymously({ ...request, headers });
-		this.cookieJar.storeCookies(response.headers["set-cookie"]);
-		return response;
+	send(request: ChannelRequest): Promise<ServiceResponse> {
+		const headers = { ...this.config.headers, ...request.headers };
+		return this.sendWithRedirects({ ...request, headers }, this.cookieJar);
 	}
 
-	/** Sends `request` without custom headers or cookies. */
-	async sendAnonymously({
-		path,
-		query,
-		method,
-		body,
-		headers,
-		signal,
-		onHeaders,
-		webSocket,
-	}: ChannelRequest): Promise<ServiceResponse> {
-		const allHeaders: Record<string, string> = {
-			accept: "application/json",
-			...(body && { "content-type": body.contentType }),
-			...headers,
-		};
+	/** Sends `request` without custom headers or the session's cookies. */
+	sendAnonymously(request: ChannelRequest): Promise<ServiceResponse> {
+		return this.sendWithRedirects(request, new CookieJar());
+	}
+
+	private async sendWithRedirects(
+		{
+			path,
+			query,
+			method,
+			body,
+			headers,
+			signal,
+			onHeaders,
+			webSocket,
+		}: ChannelRequest,
+		cookieJar: CookieJar,
+	): Promise<ServiceResponse> {
 		let url = this.baseUrl + appendQuery(path, query);
 		let baseUrl: string | undefined;
 		for (
@@ -80,13 +91,14 @@ export class HostChannel {
 			const transportRequest: TransportRequest = {
 				url,
 				method: method ?? (body ? "POST" : "GET"),
-				headers: mapKeys(allHeaders, (_value, name) => name.toLowerCase()),
+				headers: buildHeaders({ body, headers }, cookieJar),
 				body: body?.content,
 				allowSelfSigned: this.config.allowSelfSigned,
 				signal,
 				onHeaders,
 			};
 			const response = await this.transport.send(transportRequest);
+			cookieJar.storeCookies(response.headers["set-cookie"]);
 			if (response.status === 303) {
 				throw new ServiceError("redirect", { status: response.status });
 			}

@@ -63,11 +63,19 @@ export class HostSession {
 	}
 
 	/** Sends the kind's identity request, with no credential or custom header. */
-	checkIdentity(signal: AbortSignal): Promise<boolean> {
+	async checkIdentity(signal: AbortSignal): Promise<boolean> {
 		this.channel.resetBaseUrl();
-		return this.definition.checkIdentity((request) =>
-			this.channel.sendAnonymously({ ...request, signal }),
-		);
+		try {
+			return await this.definition.checkIdentity((request) =>
+				this.channel.sendAnonymously({ ...request, signal }),
+			);
+		} catch (error) {
+			// A captive portal or an authenticating proxy redirects to its own host.
+			if (error instanceof ServiceError && error.code === "redirect") {
+				return false;
+			}
+			throw error;
+		}
 	}
 
 	getStatus(signal: AbortSignal): Promise<ServiceStatus> {

@@ -1,14 +1,13 @@
 import type { Release, ReleaseCategory } from "@palmrack/models";
 import type * as v from "valibot";
 import type { IndexersCapability } from "../../capabilities";
-import { encodeJson } from "../../http/encoding";
 import {
 	type HttpClient,
 	RELEASE_SEARCH_TIMEOUT_MS,
 } from "../../http/service-request";
 import { parseRows, rowsSchema } from "../../http/service-response";
-import { ServiceError } from "../../service-error";
 import { toDownloadProtocol } from "../servarr/definition";
+import { createReleaseGrabber } from "../servarr/release-grabber";
 import { API_PATH, releaseSchema } from "./schemas";
 
 type ReleaseRow = v.InferOutput<typeof releaseSchema>;
@@ -48,12 +47,7 @@ function toRelease(row: ReleaseRow, id: string): Release {
 export function createSearchMethods(
 	http: HttpClient,
 ): Pick<IndexersCapability, "searchReleases" | "grabRelease"> {
-	// A `guid` is often a download link with the tracker's passkey, so it stays out of the model.
-	const grabKeysByReleaseId = new Map<
-		string,
-		Pick<ReleaseRow, "guid" | "indexerId">
-	>();
-	let releaseCount = 0;
+	const grabber = createReleaseGrabber(http, `${API_PATH}/search`);
 	return {
 		async searchReleases({ term, category }, options) {
 			const response = await http.read({
@@ -67,30 +61,10 @@ export function createSearchMethods(
 				timeoutMs: RELEASE_SEARCH_TIMEOUT_MS,
 				...options,
 			});
-			grabKeysByReleaseId.clear();
-			return parseRows(response.parse(rowsSchema), releaseSchema, (row) => {
-				const release = toRelease(row, String(++releaseCount));
-				grabKeysByReleaseId.set(release.id, {
-					guid: row.guid,
-					indexerId: row.indexerId,
-				});
-				return release;
-			});
+			return parseRows(response.parse(rowsSchema), releaseSchema, (row) =>
+				toRelease(row, grabber.registerRelease(row)),
+			);
 		},
-		async grabRelease(releaseId) {
-			const grabKey = grabKeysByReleaseId.get(releaseId);
-			if (!grabKey) {
-				throw new ServiceError("rejected", { reason: "expired" });
-			}
-			const response = await http.write({
-				path: `${API_PATH}/search`,
-				body: encodeJson(grabKey),
-				acceptedStatuses: [404],
-				timeoutMs: RELEASE_SEARCH_TIMEOUT_MS,
-			});
-			if (response.status === 404) {
-				throw response.toError("rejected", { reason: "expired" });
-			}
-		},
+		grabRelease: (releaseId) => grabber.grabRelease(releaseId),
 	};
 }
