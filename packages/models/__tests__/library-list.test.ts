@@ -81,7 +81,7 @@ describe("createLetterIndex", () => {
 
 	it("follows a descending order", () => {
 		const index = createLetterIndex(
-			sortLibraryItems(items, { field: "title", isDescending: true }),
+			sortLibraryItems(items, { key: "title", direction: "descending" }),
 		);
 
 		expect(index.map(({ letter }) => letter).join("")).toBe("ZROEA#");
@@ -98,7 +98,9 @@ describe("sortLibraryItems", () => {
 		];
 
 		expect(
-			getTitles(sortLibraryItems(list, { field: "year", isDescending: true })),
+			getTitles(
+				sortLibraryItems(list, { key: "year", direction: "descending" }),
+			),
 		).toEqual(["C", "D", "B", "A"]);
 	});
 });

@@ -9,6 +9,7 @@ import type {
 	LibraryHistoryEvent,
 	LibraryItem,
 	LibraryItemDetail,
+	LibraryMediaType,
 	LibraryQueueItem,
 	LibraryTarget,
 	List,
@@ -28,6 +29,8 @@ export interface LibraryHistoryQuery {
 }
 
 export interface LibraryCapability {
+	mediaType: LibraryMediaType;
+
 	/** Returns the whole library in title order. The response can be tens of megabytes, so never poll it. */
 	listItems(options?: ReadOptions): Promise<List<LibraryItem>>;
 	getItem(itemId: string, options?: ReadOptions): Promise<LibraryItemDetail>;

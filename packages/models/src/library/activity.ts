@@ -1,11 +1,6 @@
 import type { DownloadProtocol } from "../releases";
 import type { ReleaseTime } from "./calendar";
-import type {
-	LibraryEntry,
-	LibraryGroup,
-	LibraryItem,
-	LibrarySubject,
-} from "./items";
+import type { LibrarySubject } from "./items";
 
 export type LibraryQueueState =
 	| "queued"
@@ -40,6 +35,18 @@ export interface LibraryQueueItem {
 	addedAt?: number;
 }
 
+const STUCK_STATES: LibraryQueueState[] = [
+	"stalled",
+	"clientUnavailable",
+	"importBlocked",
+	"failed",
+];
+
+/** True when the download is unlikely to finish without the owner. */
+export function isQueueItemStuck({ state }: LibraryQueueItem): boolean {
+	return STUCK_STATES.includes(state);
+}
+
 export interface QueueRemovalOptions {
 	/** Deletes the download and its data from the download client. */
 	shouldDeleteData: boolean;
@@ -47,29 +54,6 @@ export interface QueueRemovalOptions {
 	/** Searches for another release. It applies only with `shouldBlocklist`. */
 	shouldSearchAgain: boolean;
 }
-
-export interface ImportMatch {
-	item: Pick<LibraryItem, "id" | "title">;
-	group?: Pick<LibraryGroup, "id" | "seasonNumber" | "title">;
-	entries: Pick<LibraryEntry, "id" | "number" | "title">[];
-	/** The edition of the album that `entries` belong to. The default is the monitored one. */
-	albumReleaseId?: string;
-}
-
-/** A downloaded file that can be imported by hand. */
-export interface ImportCandidate {
-	/** The file's path on the server. */
-	id: string;
-	name: string;
-	sizeBytes?: number;
-	quality?: string;
-	rejections: string[];
-	match?: ImportMatch;
-	/** What the manager parsed from the file. The import sends it back unchanged. */
-	parsedFields: Record<string, unknown>;
-}
-
-export type MatchedImportCandidate = ImportCandidate & { match: ImportMatch };
 
 /** A monitored episode, movie or album without its files. */
 export interface MissingEntry {

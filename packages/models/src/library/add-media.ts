@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import type { ArtworkRef } from "../artwork";
 import type { LibraryExternalIds } from "./items";
 
@@ -24,19 +25,21 @@ export interface LibraryRootFolder {
 	freeBytes?: number;
 }
 
-export type MonitorOption =
-	| "all"
-	| "future"
-	| "missing"
-	| "existing"
-	| "pilot"
-	| "firstSeason"
-	| "lastSeason"
-	| "first"
-	| "latest"
-	| "movieOnly"
-	| "movieAndCollection"
-	| "none";
+const monitorOptionSchema = v.picklist([
+	"all",
+	"future",
+	"missing",
+	"existing",
+	"pilot",
+	"firstSeason",
+	"lastSeason",
+	"first",
+	"latest",
+	"movieOnly",
+	"movieAndCollection",
+	"none",
+]);
+export type MonitorOption = v.InferOutput<typeof monitorOptionSchema>;
 
 export interface AddMediaOptions {
 	qualityProfiles: LibraryProfile[];
@@ -46,13 +49,14 @@ export interface AddMediaOptions {
 	monitorOptions: MonitorOption[];
 }
 
-export interface AddMediaChoices {
-	qualityProfileId: string;
-	rootFolderPath: string;
-	metadataProfileId?: string;
-	monitorOption: MonitorOption;
-	shouldSearch: boolean;
-}
+export const addMediaChoicesSchema = v.object({
+	qualityProfileId: v.string(),
+	rootFolderPath: v.string(),
+	metadataProfileId: v.optional(v.string()),
+	monitorOption: monitorOptionSchema,
+	shouldSearch: v.boolean(),
+});
+export type AddMediaChoices = v.InferOutput<typeof addMediaChoicesSchema>;
 
 /**
  * Keeps each of `preferredChoices` that the server still offers, and otherwise takes

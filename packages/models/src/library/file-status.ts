@@ -1,4 +1,4 @@
-import type { FileCounts } from "./items";
+import type { FileCounts, LibraryEntry } from "./items";
 
 export type FileStatus =
 	"downloaded" | "partial" | "missing" | "unreleased" | "unmonitored";
@@ -25,6 +25,23 @@ export function getFileStatus({
 		return "unreleased";
 	}
 	return fileCount > 0 ? "partial" : "missing";
+}
+
+/** A track has no air time or monitored flag of its own, and takes those of `group`. */
+export function getEntryFileStatus(
+	entry: LibraryEntry,
+	group: FileCounts,
+	nowMs: number,
+): FileStatus {
+	const isTrack = entry.isMonitored === undefined;
+	const isReleased = isTrack
+		? group.expectedCount > 0
+		: (entry.airsAt ?? Infinity) <= nowMs;
+	return getFileStatus({
+		isMonitored: entry.isMonitored ?? group.isMonitored,
+		fileCount: entry.file ? 1 : 0,
+		expectedCount: isReleased ? 1 : 0,
+	});
 }
 
 /** Sums over monitored items only, because a manager's statistics ignore that flag. */

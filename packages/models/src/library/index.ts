@@ -4,3 +4,4 @@ export * from "./calendar";
 export * from "./file-status";
 export * from "./item-list";
 export * from "./items";
+export * from "./manual-import";

@@ -22,8 +22,8 @@ export const librarySortFields = [
 export type LibrarySortField = (typeof librarySortFields)[number];
 
 export interface LibrarySort {
-	field: LibrarySortField;
-	isDescending: boolean;
+	key: LibrarySortField;
+	direction: "ascending" | "descending";
 }
 
 export interface LetterIndexEntry {
@@ -69,17 +69,26 @@ export function sortItemsByTitle(items: LibraryItem[]): LibraryItem[] {
 	return [...items].sort(compareSortKeys);
 }
 
+/** Adds `item` or replaces its earlier version, and keeps the title order. */
+export function upsertLibraryItem(
+	items: LibraryItem[],
+	item: LibraryItem,
+): LibraryItem[] {
+	return sortItemsByTitle([...items.filter(({ id }) => id !== item.id), item]);
+}
+
 /** `items` must be in title order, which then also breaks ties. */
 export function sortLibraryItems(
 	items: LibraryItem[],
-	{ field, isDescending }: LibrarySort,
+	{ key, direction }: LibrarySort,
 ): LibraryItem[] {
-	if (field === "title") {
+	const isDescending = direction === "descending";
+	if (key === "title") {
 		return isDescending ? [...items].reverse() : items;
 	}
 	const sign = isDescending ? -1 : 1;
 	return [...items].sort(
-		(left, right) => sign * ((left[field] ?? 0) - (right[field] ?? 0)),
+		(left, right) => sign * ((left[key] ?? 0) - (right[key] ?? 0)),
 	);
 }
 

@@ -93,3 +93,16 @@ export interface LibrarySubject extends LibraryExternalIds {
 	albumMusicBrainzId?: string;
 	poster?: ArtworkRef;
 }
+
+/** True when `inner` is `outer` or a part of it, as an episode is of its season. */
+export function containsTarget(
+	outer: LibraryTarget,
+	inner: LibraryTarget,
+): boolean {
+	const { groupId = inner.groupId, entryId = inner.entryId } = outer;
+	return (
+		outer.itemId === inner.itemId &&
+		groupId === inner.groupId &&
+		entryId === inner.entryId
+	);
+}

@@ -8,6 +8,7 @@ import {
 import * as schemas from "./schemas";
 
 export const lidarrDialect: LibraryDialect = {
+	mediaType: "artist",
 	itemPath: "/artist",
 	itemIdsField: "artistIds",
 	queries: {

@@ -3,6 +3,7 @@ import type { LibraryDialect } from "../servarr/library/dialect";
 import * as schemas from "./schemas";
 
 export const radarrDialect: LibraryDialect = {
+	mediaType: "movie",
 	itemPath: "/movie",
 	itemIdsField: "movieIds",
 	queries: {

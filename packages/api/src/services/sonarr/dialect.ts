@@ -41,6 +41,7 @@ async function setEpisodeMonitored(
 }
 
 export const sonarrDialect: LibraryDialect = {
+	mediaType: "series",
 	itemPath: "/series",
 	itemIdsField: "seriesIds",
 	queries: {

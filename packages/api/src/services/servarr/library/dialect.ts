@@ -5,6 +5,7 @@ import type {
 	LibraryEntry,
 	LibraryItem,
 	LibraryItemDetail,
+	LibraryMediaType,
 	LibrarySubject,
 	LibraryTarget,
 	List,
@@ -23,6 +24,7 @@ export type RowSchema<Model> = v.GenericSchema<unknown, Model>;
 
 /** Everything in which Sonarr, Radarr and Lidarr differ. */
 export interface LibraryDialect {
+	mediaType: LibraryMediaType;
 	/** The route of the item list, such as "/series". */
 	itemPath: string;
 	/** The name under which the editor and the history filter take item ids. */

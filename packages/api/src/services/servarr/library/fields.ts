@@ -12,7 +12,7 @@ export const countSchema = v.fallback(v.number(), 0);
 export const flagSchema = v.fallback(v.boolean(), false);
 export const textListSchema = v.fallback(v.array(v.string()), () => []);
 
-/** Converts to epoch milliseconds. */
+/** Converts to epoch milliseconds. Unlike `utcTimeSchema`, it accepts a release before 1970. */
 export const optionalTimestamp = lenient(
 	v.pipe(v.string(), v.transform(Date.parse), v.finite()),
 );

@@ -21,6 +21,7 @@ function createLibraryCapability(
 	dialect: LibraryDialect,
 ): LibraryCapability {
 	return {
+		mediaType: dialect.mediaType,
 		...createItemOperations(api, dialect),
 		...createAddOperations(api, dialect),
 		...createActivityOperations(api, dialect),

@@ -1,0 +1,152 @@
+import { getFileStatus } from "@palmrack/models";
+import { formatBytes, formatDate, joinFacts } from "@palmrack/utils";
+import { useTranslation } from "react-i18next";
+import { useDeleteItemAction } from "../../../actions/library/items";
+import { ActionButton } from "../../../components/action-button";
+import {
+	DetailHeader,
+	DetailHeaderSkeleton,
+} from "../../../components/detail-header";
+import { FactList } from "../../../components/facts";
+import { IconTile } from "../../../components/icon-tile";
+import { fileStatusAppearances } from "../../../components/library/file-status";
+import { useItemManualSearchAction } from "../../../components/library/item-menu";
+import { describeFileCounts } from "../../../components/library/labels";
+import { LibraryArtwork } from "../../../components/library/library-artwork";
+import { LibraryQueueRow } from "../../../components/library/queue-row";
+import { ResourcePage } from "../../../components/resource/resource-view";
+import { Row } from "../../../components/row";
+import { ArtworkBackdrop } from "../../../components/screen/backdrop";
+import { Screen } from "../../../components/screen/screen";
+import { DividedList, RowGroup, Section } from "../../../components/section";
+import type { ConnectionProps } from "../../../components/services/service-tab";
+import { useMediaTraits } from "../../../hooks/use-media-traits";
+import { getLibraryQueueResource } from "../../../queries/library/activity";
+import { getLibraryItemResource } from "../../../queries/library/items";
+import { useResource } from "../../../queries/use-resource";
+import { useClosePage } from "../use-close-page";
+import { GroupRow } from "./group-row";
+import { type ItemDetailProps, ItemSettings } from "./item-settings";
+import { Overview } from "./overview";
+import { TargetActions } from "./target-actions";
+
+const MAX_DOWNLOAD_COUNT = 3;
+
+function ItemHeader({ connectionId, item }: ItemDetailProps) {
+	const { t } = useTranslation();
+	const manualSearchAction = useItemManualSearchAction(connectionId, item);
+	const runtime =
+		item.runtimeMinutes &&
+		t("library.runtime", { minutes: item.runtimeMinutes });
+	return (
+		<DetailHeader
+			artwork={
+				<LibraryArtwork connectionId={connectionId} artwork={item.poster} />
+			}
+			title={item.title}
+			facts={joinFacts(item.year, item.genres[0], runtime, item.producer)}
+		>
+			<TargetActions
+				connectionId={connectionId}
+				target={{ itemId: item.id }}
+				title={item.title}
+				isMonitored={item.isMonitored}
+				manualSearchAction={manualSearchAction}
+			/>
+		</DetailHeader>
+	);
+}
+
+/** The item's file status, followed by its downloads in progress. */
+function ItemStatus({ connectionId, item }: ItemDetailProps) {
+	const { t } = useTranslation();
+	const { mediaType } = useMediaTraits(connectionId);
+	const queue = useResource(getLibraryQueueResource(connectionId));
+	const downloads = queue.data?.items.filter(
+		({ subject }) => subject?.target.itemId === item.id,
+	);
+	const status = getFileStatus(item);
+	return (
+		<RowGroup>
+			<Row
+				title={t(`library.status.${status}`)}
+				subtitle={joinFacts(
+					describeFileCounts(mediaType, item),
+					item.file?.quality,
+					item.sizeBytes && formatBytes(item.sizeBytes),
+				)}
+				leading={<IconTile {...fileStatusAppearances[status]} />}
+			/>
+			{downloads?.slice(0, MAX_DOWNLOAD_COUNT).map((download) => (
+				<LibraryQueueRow
+					key={download.id}
+					connectionId={connectionId}
+					item={download}
+				/>
+			))}
+		</RowGroup>
+	);
+}
+
+function ItemSections({ connectionId, item }: ItemDetailProps) {
+	const { t } = useTranslation();
+	const { mediaType } = useMediaTraits(connectionId);
+	const deleteAction = useDeleteItemAction(connectionId, item, useClosePage());
+	return (
+		<>
+			<ItemHeader connectionId={connectionId} item={item} />
+			{item.overview ? <Overview text={item.overview} /> : null}
+			<ItemStatus connectionId={connectionId} item={item} />
+			{mediaType !== "movie" && item.groups.length > 0 && (
+				<Section title={t(`library.${mediaType}.groups`)}>
+					<DividedList>
+						{item.groups.map((group) => (
+							<GroupRow
+								key={group.id}
+								connectionId={connectionId}
+								itemId={item.id}
+								group={group}
+							/>
+						))}
+					</DividedList>
+				</Section>
+			)}
+			<Section title={t("library.details")}>
+				<ItemSettings connectionId={connectionId} item={item} />
+				<FactList
+					facts={[
+						{ label: t("library.genres"), value: item.genres.join(", ") },
+						{ label: t("library.path"), value: item.path },
+						{
+							label: t("library.sortFields.addedAt"),
+							value: item.addedAt !== undefined && formatDate(item.addedAt),
+						},
+					]}
+				/>
+			</Section>
+			<ActionButton action={deleteAction} />
+		</>
+	);
+}
+
+export function ItemPage({
+	connection,
+	itemId,
+}: ConnectionProps & { itemId: string }) {
+	const detail = useResource(getLibraryItemResource(connection.id, itemId));
+	return (
+		<Screen
+			title={connection.name}
+			backdrop={
+				<ArtworkBackdrop
+					connectionId={connection.id}
+					artwork={detail.data?.poster}
+				/>
+			}
+		>
+			<ResourcePage state={detail} skeleton={<DetailHeaderSkeleton />}>
+				{(item) => <ItemSections connectionId={connection.id} item={item} />}
+			</ResourcePage>
+		</Screen>
+	);
+}

@@ -1,0 +1,69 @@
+import type { LibraryEntry, LibraryGroup, LibraryItem } from "./items";
+
+export interface ImportMatch {
+	item: Pick<LibraryItem, "id" | "title">;
+	group?: Pick<LibraryGroup, "id" | "seasonNumber" | "title">;
+	entries: Pick<LibraryEntry, "id" | "number" | "title">[];
+	/** The edition of the album that `entries` belong to. The default is the monitored one. */
+	albumReleaseId?: string;
+}
+
+/** A downloaded file that can be imported by hand. */
+export interface ImportCandidate {
+	/** The file's path on the server. */
+	id: string;
+	name: string;
+	sizeBytes?: number;
+	quality?: string;
+	rejections: string[];
+	match?: ImportMatch;
+	/** What the manager parsed from the file. The import sends it back unchanged. */
+	parsedFields: Record<string, unknown>;
+}
+
+export type MatchedImportCandidate = ImportCandidate & { match: ImportMatch };
+
+type SelectableImportCandidate = ImportCandidate & { isSelected: boolean };
+
+/** The user's change to one candidate. */
+export interface ImportEdit {
+	isSelected: boolean;
+	match?: ImportMatch;
+}
+
+/** Without an edit, a matched file is selected, unless it is a rejected one among several, such as a sample. */
+export function applyImportEdits(
+	candidates: ImportCandidate[],
+	editsById: Record<string, ImportEdit>,
+): SelectableImportCandidate[] {
+	return candidates.map((candidate) => {
+		const edit = editsById[candidate.id];
+		const isAccepted =
+			candidate.rejections.length === 0 || candidates.length === 1;
+		return {
+			...candidate,
+			// The rejections were about the manager's own match.
+			rejections: edit?.match ? [] : candidate.rejections,
+			isSelected: candidate.match !== undefined && isAccepted,
+			...edit,
+		};
+	});
+}
+
+export function getSelectedImportFiles(
+	candidates: SelectableImportCandidate[],
+): MatchedImportCandidate[] {
+	return candidates.flatMap(({ isSelected, match, ...candidate }) =>
+		isSelected && match ? [{ ...candidate, match }] : [],
+	);
+}
+
+/** True when two files claim one movie, episode or track, so one would replace the other. */
+export function hasDuplicateMatch(files: MatchedImportCandidate[]): boolean {
+	const ids = files
+		.flatMap(({ match }) =>
+			match.entries.length > 0 ? match.entries : [match.item],
+		)
+		.map(({ id }) => id);
+	return new Set(ids).size < ids.length;
+}
