@@ -69,6 +69,6 @@ export function createServiceClient(
 			};
 		},
 		handleNetworkChange: () => selector.handleNetworkChange(),
-		unblockLogins: () => selector.unblockLogins(),
+		unblockLogins: () => selector.health.unblockLogins(),
 	};
 }

@@ -112,7 +112,7 @@ describe("after a rejected password", () => {
 	it("the user's retry logs in again", async () => {
 		const { http, selector } = await createRejectedClient();
 
-		selector.unblockLogins();
+		selector.health.unblockLogins();
 
 		expect(await http.read(ITEMS)).toMatchObject({ status: 200 });
 	});

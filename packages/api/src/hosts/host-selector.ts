@@ -1,17 +1,12 @@
-import {
-	type ConnectionHealth,
-	type Host,
-	initialConnectionHealth,
-	type NetworkState,
-} from "@palmrack/models";
-import { noop, union } from "es-toolkit";
+import type { Host, NetworkState } from "@palmrack/models";
+import { noop } from "es-toolkit";
 import type { ServiceStatus } from "../service-definition";
-import { ServiceError } from "../service-error";
+import { type HealthOptions, HealthTracker } from "./health-tracker";
 import { type HostPolicy, orderHosts } from "./order-hosts";
 import { raceHosts } from "./race-hosts";
 
 const FIRST_CHOICE_RECHECK_MS = 60_000;
-const UNKNOWN_NETWORK: NetworkState = { ssid: null, canReadSsid: false };
+export const UNKNOWN_NETWORK: NetworkState = { ssid: null, canReadSsid: false };
 
 export interface HostSelection {
 	host: Host;
@@ -20,12 +15,9 @@ export interface HostSelection {
 	selectedAt: number;
 }
 
-export interface HostSelectorOptions {
+export interface HostSelectorOptions extends HealthOptions {
 	connection: HostPolicy;
 	getNetworkState(): Promise<NetworkState>;
-	/** The last value passed to `onHealthChange`, so a rejected password stays blocked after a restart. */
-	health?: ConnectionHealth;
-	onHealthChange?(health: ConnectionHealth): void;
 }
 
 type StatusProbe = (
@@ -36,9 +28,9 @@ type StatusProbe = (
 
 /** Tracks which host of a connection answers. It runs no timer: calls drive every probe. */
 export class HostSelector {
+	readonly health: HealthTracker;
 	private readonly options: HostSelectorOptions;
 	private readonly probe: StatusProbe;
-	private health: ConnectionHealth;
 	private selection?: HostSelection;
 	private pendingSelection?: Promise<HostSelection>;
 	private networkController = new AbortController();
@@ -46,7 +38,7 @@ export class HostSelector {
 	constructor(options: HostSelectorOptions, probe: StatusProbe) {
 		this.options = options;
 		this.probe = probe;
-		this.health = options.health ?? initialConnectionHealth;
+		this.health = new HealthTracker(options);
 	}
 
 	/** Aborts at the next network change. */
@@ -97,27 +89,6 @@ export class HostSelector {
 		previousController.abort();
 	}
 
-	/** Throws `authentication` when `host` has rejected the password. */
-	assertLoginAllowed(host: Host): void {
-		if (this.health.rejectedHosts.includes(host)) {
-			const { lastError } = this.health;
-			throw new ServiceError(
-				"authentication",
-				lastError?.code === "authentication" ? lastError : {},
-			);
-		}
-	}
-
-	blockLogin(host: Host): void {
-		this.updateHealth({
-			rejectedHosts: union(this.health.rejectedHosts, [host]),
-		});
-	}
-
-	unblockLogins(): void {
-		this.updateHealth({ rejectedHosts: [] });
-	}
-
 	private async runSelection(): Promise<HostSelection> {
 		const { networkSignal } = this;
 		const [outcome] = await Promise.allSettled([
@@ -128,10 +99,12 @@ export class HostSelector {
 		}
 		this.pendingSelection = undefined;
 		if (outcome.status === "rejected") {
-			this.recordFailure(outcome.reason);
+			this.selection = undefined;
+			this.health.recordFailure(outcome.reason);
 			throw outcome.reason;
 		}
-		this.recordSelection(outcome.value);
+		this.selection = outcome.value;
+		this.health.recordSuccess(outcome.value.host, outcome.value.status.version);
 		return outcome.value;
 	}
 
@@ -141,7 +114,7 @@ export class HostSelector {
 			.catch(() => UNKNOWN_NETWORK);
 		const hosts = orderHosts(this.options.connection, network);
 		const probeHost = async (host: Host, signal: AbortSignal) => {
-			this.assertLoginAllowed(host);
+			this.health.assertLoginAllowed(host);
 			return this.probe(host, signal, network);
 		};
 		const { host, result } = await raceHosts(hosts, probeHost, networkSignal);
@@ -151,33 +124,5 @@ export class HostSelector {
 			isFirstChoice: host === hosts[0],
 			selectedAt: Date.now(),
 		};
-	}
-
-	private recordSelection(selection: HostSelection): void {
-		this.selection = selection;
-		this.updateHealth({
-			activeHost: selection.host,
-			version: selection.status.version,
-			lastOkAt: selection.selectedAt,
-			lastError: undefined,
-			offlineSince: undefined,
-		});
-	}
-
-	private recordFailure(error: unknown): void {
-		this.selection = undefined;
-		this.updateHealth({
-			activeHost: "none",
-			lastError:
-				error instanceof ServiceError
-					? error.toFailure()
-					: { code: "unexpectedResponse" },
-			offlineSince: this.health.offlineSince ?? Date.now(),
-		});
-	}
-
-	private updateHealth(changes: Partial<ConnectionHealth>): void {
-		this.health = { ...this.health, ...changes };
-		this.options.onHealthChange?.(this.health);
 	}
 }

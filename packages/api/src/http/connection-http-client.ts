@@ -141,7 +141,7 @@ export class ConnectionHttpClient implements HttpClient {
 		request: ServiceRequest,
 		onHeaders?: () => void,
 	): Promise<ServiceResponse> {
-		this.selector.assertLoginAllowed(host);
+		this.selector.health.assertLoginAllowed(host);
 		return this.getSession(host).send(request, onHeaders);
 	}
 
@@ -173,7 +173,7 @@ export class ConnectionHttpClient implements HttpClient {
 			() => {
 				// Repeated logins get the address banned; repeating a wrong key has no such effect.
 				if (usesPassword(this.options.credentials.authType)) {
-					this.selector.blockLogin(host);
+					this.selector.health.blockLogin(host);
 				}
 			},
 		);
