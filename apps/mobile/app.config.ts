@@ -51,6 +51,7 @@ export function createAppConfig(
 			["expo-router", { sitemap: false }],
 			"expo-secure-store",
 			"expo-web-browser",
+			"react-native-quick-crypto",
 			[
 				"expo-location",
 				{

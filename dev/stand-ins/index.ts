@@ -1,8 +1,11 @@
 import type { HttpTransport } from "@palmrack/api";
 import type { AppDependencies } from "@palmrack/mobile/src/dependencies";
+import type { FakeLogin } from "@palmrack/test/fake-server/fake-service";
+import { DEV_LOGIN } from "../environment";
 import { createFileAccess } from "./file-access";
 import { createImageCache } from "./image-cache";
 import { createNetworkMonitor } from "./network-monitor";
+import { createSshStandIn } from "./ssh";
 import { createMemoryStorage, createSecretStore } from "./storage";
 import {
 	createBrowser,
@@ -12,9 +15,13 @@ import {
 } from "./system-services";
 
 /** Returns in-memory dependencies. Each also exposes what a test needs to drive or inspect it. */
-export function createStandIns(transport: HttpTransport) {
+export function createStandIns(
+	transport: HttpTransport,
+	sshLogin: FakeLogin = DEV_LOGIN,
+) {
 	return {
 		transport,
+		sshConnector: createSshStandIn(sshLogin),
 		// Without a running fake of the account service, web sign-in has no address to contact.
 		accountUrls: { pinsBaseUrl: "", resourcesBaseUrl: "", signInPageUrl: "" },
 		recordStorage: createMemoryStorage(),

@@ -1,4 +1,5 @@
 import type { AccountUrls, HttpTransport, ImageContent } from "@palmrack/api";
+import type { SshConnector } from "@palmrack/api/src/ssh";
 import type { NetworkState, ServiceKind } from "@palmrack/models";
 import type { DeviceStorage, KeyValueStore } from "@palmrack/state";
 
@@ -69,6 +70,7 @@ export interface CrashReporter {
 export interface AppDependencies extends DeviceStorage {
 	snapshotStorage: KeyValueStore;
 	transport: HttpTransport;
+	sshConnector: SshConnector;
 	/** Addresses of the account service behind Plex's web sign-in. */
 	accountUrls: AccountUrls;
 	networkMonitor: NetworkMonitor;

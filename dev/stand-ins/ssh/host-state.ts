@@ -1,6 +1,8 @@
 import { createFileTree, type FileNode } from "./file-tree";
 
 export const HOST_NAME = "homelab";
+export const HOST_KEY_FINGERPRINT =
+	"SHA256:q3Vb8mJ1xT0aLr5KpN7cWz2HdYe9GuS4oFi6BvM+kXA";
 export const CORE_COUNT = 8;
 
 export interface StandInProcess {
@@ -97,7 +99,7 @@ export function getHomePath(username: string): string {
 export function createHostState(username: string): HostState {
 	return {
 		username,
-		hostKeyFingerprint: "SHA256:q3Vb8mJ1xT0aLr5KpN7cWz2HdYe9GuS4oFi6BvM+kXA",
+		hostKeyFingerprint: HOST_KEY_FINGERPRINT,
 		unreachableHostnames: [],
 		loginHostnames: [],
 		shellInput: "",

@@ -13,6 +13,7 @@ import { createSftpChannel } from "./sftp";
 import { openShell } from "./shell";
 
 export interface SshStandIn extends SshConnector {
+	login: FakeLogin;
 	state: HostState;
 	/** Closes every session, as a lost network does. */
 	dropSessions(): void;
@@ -79,6 +80,7 @@ export function createSshStandIn(login: FakeLogin): SshStandIn {
 	const state = createHostState(login.username);
 	const sessions: SshSession[] = [];
 	return {
+		login,
 		state,
 		async connect({ hostname }) {
 			if (state.unreachableHostnames.includes(hostname)) {

@@ -32,6 +32,7 @@ export interface RemoteProcess {
 export type KillSignal = "TERM" | "KILL";
 
 export interface RemoteFile {
+	id: string;
 	path: string;
 	name: string;
 	/** Also true for a symbolic link to a directory. */

@@ -25,13 +25,10 @@ const it = baseIt.extend<{ directory: string }>({
 });
 
 function createSource(content: Buffer): ByteSource {
-	let offset = 0;
 	return {
 		sizeBytes: content.length,
-		readBytes(length) {
-			offset += length;
-			return content.subarray(offset - length, offset);
-		},
+		readBytes: async (offset, length) =>
+			content.subarray(offset, offset + length),
 	};
 }
 
@@ -41,7 +38,9 @@ async function downloadContent(
 ): Promise<Buffer> {
 	const chunks: Uint8Array[] = [];
 	await client.files.downloadFile(path, {
-		writeBytes: (bytes) => chunks.push(bytes),
+		async appendBytes(bytes) {
+			chunks.push(bytes);
+		},
 	});
 	return Buffer.concat(chunks);
 }
@@ -97,7 +96,7 @@ describe("transfers", () => {
 
 		const download = client.files.downloadFile(
 			path,
-			{ writeBytes: () => controller.abort() },
+			{ appendBytes: async () => controller.abort() },
 			{ signal: controller.signal },
 		);
 

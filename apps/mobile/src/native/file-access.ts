@@ -43,7 +43,8 @@ export const fileAccess: FileAccess = {
 	createTemporaryFile(name) {
 		const directory = new Directory(getTemporaryDirectory(), createId());
 		directory.create({ intermediates: true });
-		const file = directory.createFile(name, null);
+		// expo-file-system refuses a backslash, which is valid in a remote file name.
+		const file = directory.createFile(name.replaceAll("\\", "_"), null);
 		return {
 			name,
 			uri: file.uri,

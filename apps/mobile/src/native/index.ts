@@ -9,6 +9,7 @@ import { imageCache } from "./image-cache";
 import { createNetworkMonitor } from "./network-monitor";
 import { secretStore } from "./secret-store";
 import { shareSheet } from "./share-sheet";
+import { sshConnector } from "./ssh";
 import { transport } from "./transport";
 
 export function createNativeDependencies(): AppDependencies {
@@ -20,6 +21,7 @@ export function createNativeDependencies(): AppDependencies {
 		snapshotStorage: createMMKV({ id: "snapshots" }),
 		secretStore,
 		transport,
+		sshConnector,
 		accountUrls: PLEX_ACCOUNT_URLS,
 		networkMonitor: createNetworkMonitor(),
 		imageCache,

@@ -1,3 +1,5 @@
+import { getServiceDefinition } from "@palmrack/api";
+import { isHostKeyFailure } from "@palmrack/api/src/ssh";
 import type { Connection } from "@palmrack/models";
 import { enabledConnectionsAtom, getHealthAtom } from "@palmrack/state";
 import { focusManager, queryOptions, useQueries } from "@tanstack/react-query";
@@ -25,7 +27,8 @@ async function probeConnection(
 	{ clients, store }: AppRuntime,
 	connection: Connection,
 ): Promise<null> {
-	const client = clients.findClient(connection);
+	const client =
+		clients.findClient(connection) ?? clients.findSshClient(connection);
 	if (client) {
 		await client.getStatus();
 	} else {
@@ -45,7 +48,11 @@ function getRetryDelayMs(
 	lastFailureAt: number,
 ): number | false {
 	const { offlineSince, lastError } = store.get(getHealthAtom(connectionId));
-	if (offlineSince === undefined || lastError?.code === "authentication") {
+	if (
+		offlineSince === undefined ||
+		lastError?.code === "authentication" ||
+		isHostKeyFailure(lastError)
+	) {
 		return false;
 	}
 	return clamp((lastFailureAt - offlineSince) / 2, MIN_RETRY_MS, MAX_RETRY_MS);
@@ -60,7 +67,9 @@ function getProbeOptions(
 		queryKey: [PROBE_KEY, connection.id, connection.secretRef],
 		queryFn: () => probeConnection(runtime, connection),
 		meta: { connectionId: connection.id },
-		refetchOnWindowFocus: isOffline,
+		// The system may close the socket of a suspended app without an event.
+		refetchOnWindowFocus:
+			isOffline || getServiceDefinition(connection.kind).protocol === "ssh",
 		refetchInterval: ({ state }) =>
 			getRetryDelayMs(runtime, connection.id, state.errorUpdatedAt),
 		notifyOnChangeProps: [],
@@ -72,6 +81,14 @@ export function probeAllConnections({
 	queryClient,
 }: AppRuntime): Promise<void> {
 	return queryClient.invalidateQueries({ queryKey: [PROBE_KEY] });
+}
+
+/** Selects the host of one connection again. */
+export function repeatProbe(
+	{ queryClient }: AppRuntime,
+	connectionId: string,
+): Promise<void> {
+	return queryClient.invalidateQueries({ queryKey: [PROBE_KEY, connectionId] });
 }
 
 function subscribeToDevice(runtime: AppRuntime): () => void {

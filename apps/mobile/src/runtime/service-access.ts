@@ -1,4 +1,5 @@
 import { type Capabilities, ServiceError } from "@palmrack/api";
+import type { SshClient } from "@palmrack/api/src/ssh";
 import type { AppRuntime } from "./app-runtime";
 
 /** How a query or an action reaches its connection. */
@@ -8,6 +9,7 @@ export interface ServiceAccess {
 	getCapability<Name extends keyof Capabilities>(
 		name: Name,
 	): Capabilities[Name];
+	getSshClient(): SshClient;
 }
 
 export function createServiceAccess(
@@ -25,5 +27,6 @@ export function createServiceAccess(
 			}
 			return capability;
 		},
+		getSshClient: () => runtime.clients.getSshClient(connectionId),
 	};
 }

@@ -131,7 +131,8 @@ describe("input", () => {
 	it.each([
 		["l", "ls", "s"],
 		["ls🎬", "ls", "\x7f"],
-		["teh", "the", "\x7f\x7fhe"],
+		["caf´", "café", "\x7fé"],
+		["secret", "sxecret", "x"],
 	])(
 		"encodes the keyboard's change from %s to %s",
 		(previousText, text, expected) => {

@@ -1,4 +1,12 @@
+import type { ServiceFailure } from "@palmrack/models";
 import { ServiceError } from "../service-error";
+
+/** True when only the user's decision about the host key can resolve `failure`. */
+export function isHostKeyFailure(failure: ServiceFailure | undefined): boolean {
+	return (
+		failure?.reason === "hostKeyUnknown" || failure?.reason === "hostKeyChanged"
+	);
+}
 
 /** Throws unless the fingerprints are equal. The error's `detail` is `presentedFingerprint`. */
 export function assertHostKeyTrusted(

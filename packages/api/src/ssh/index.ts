@@ -1,5 +1,6 @@
 // Nothing here loads ssh2 or xterm.js; their modules are imported on first use.
-export { type SshLoginOptions, testSshHost } from "./login";
+export { isHostKeyFailure } from "./host-key";
+export { testSshHost } from "./login";
 export type { SshClientOptions } from "./session-manager";
 export * from "./sftp/remote-path";
 export type * from "./sftp/sftp-channel";

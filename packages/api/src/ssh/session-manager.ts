@@ -1,6 +1,7 @@
 import type { Host, NetworkState } from "@palmrack/models";
 import { runAbortable } from "../abort";
 import { type HealthOptions, HealthTracker } from "../hosts/health-tracker";
+import { UNKNOWN_NETWORK } from "../hosts/host-selector";
 import { orderHosts } from "../hosts/order-hosts";
 import { PROBE_TIMEOUT_MS, raceHosts } from "../hosts/race-hosts";
 import { ServiceError } from "../service-error";
@@ -97,7 +98,9 @@ export class SessionManager {
 	}
 
 	private async connectToFirstHost(): Promise<ActiveSession> {
-		const network = await this.options.getNetworkState();
+		const network = await this.options
+			.getNetworkState()
+			.catch(() => UNKNOWN_NETWORK);
 		const sessions: SshSession[] = [];
 		const winner = await raceHosts(
 			orderHosts(this.options.connection, network),

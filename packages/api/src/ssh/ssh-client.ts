@@ -22,10 +22,8 @@ export interface SshClient {
 	getVitals: VitalsReader;
 	/** Returns the connection's one terminal, which lives as long as this client. */
 	getTerminal(): Promise<RemoteTerminal>;
-	/** Probes the open session, and logs in again unless it answers. */
+	/** Keeps the open session, and so the shell, if it answers a probe. Otherwise logs in again. */
 	getStatus(): Promise<ServiceStatus>;
-	/** Keeps the session, and so the shell, if it still answers on the new network. */
-	handleNetworkChange(): void;
 	/** Permits one more login on hosts that rejected the credentials. Call it only for a user's retry. */
 	unblockLogins(): void;
 	/** Closes the session, which ends the shell and the transfers. Later calls fail. */
@@ -53,7 +51,6 @@ export function createSshClient(options: SshClientOptions): SshClient {
 			await sessions.probeSession();
 			return { version: (await sessions.getSession()).serverVersion };
 		},
-		handleNetworkChange: () => void sessions.probeSession(),
 		unblockLogins: () => sessions.health.unblockLogins(),
 		dispose: () => sessions.dispose(),
 	};

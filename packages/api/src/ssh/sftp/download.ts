@@ -5,6 +5,7 @@ import type { RemoteFileHandle, SftpChannel } from "./sftp-channel";
 import {
 	type ByteSink,
 	CHUNK_SIZE_BYTES,
+	CHUNKS_PER_BLOCK,
 	RequestPipeline,
 	type TransferOptions,
 } from "./transfer";
@@ -25,37 +26,51 @@ async function readFully(
 	]);
 }
 
+/** `sizeBytes` only limits the read-ahead: a log grows, and a file in /proc reports 0. */
+async function readChunks(
+	handle: RemoteFileHandle,
+	sizeBytes: number,
+	sink: ByteSink,
+	{ signal, onProgress }: TransferOptions,
+): Promise<void> {
+	const pipeline = new RequestPipeline<Uint8Array>(signal);
+	const blockChunks: Uint8Array[] = [];
+	let requestOffset = 0;
+	let transferredBytes = 0;
+	let isAtEnd = false;
+	while (!isAtEnd) {
+		while (
+			pipeline.isEmpty ||
+			(!pipeline.isFull && requestOffset <= sizeBytes)
+		) {
+			pipeline.addRequest(readFully(handle, requestOffset, CHUNK_SIZE_BYTES));
+			requestOffset += CHUNK_SIZE_BYTES;
+		}
+		const chunk = await pipeline.takeResult();
+		isAtEnd = chunk.length < CHUNK_SIZE_BYTES;
+		blockChunks.push(chunk);
+		if (isAtEnd || blockChunks.length === CHUNKS_PER_BLOCK) {
+			await sink.appendBytes(concatBytes(blockChunks.splice(0)));
+		}
+		transferredBytes += chunk.length;
+		onProgress?.({
+			transferredBytes,
+			totalBytes: Math.max(sizeBytes, transferredBytes),
+		});
+	}
+}
+
 export async function downloadFile(
 	sftp: SftpChannel,
 	path: string,
 	sink: ByteSink,
-	{ signal, onProgress }: TransferOptions = {},
+	options: TransferOptions = {},
 ): Promise<void> {
 	const attributes = await sftp.getAttributes(path);
 	assertRegularFile(attributes);
 	const handle = await sftp.openFile(path);
-	const pipeline = new RequestPipeline<Uint8Array>(signal);
-	let requestOffset = 0;
-	let transferredBytes = 0;
-	let chunk: Uint8Array;
 	try {
-		// The size only limits the read-ahead: a log grows, and a file in /proc reports 0.
-		do {
-			while (
-				pipeline.isEmpty ||
-				(!pipeline.isFull && requestOffset <= attributes.sizeBytes)
-			) {
-				pipeline.addRequest(readFully(handle, requestOffset, CHUNK_SIZE_BYTES));
-				requestOffset += CHUNK_SIZE_BYTES;
-			}
-			chunk = await pipeline.takeResult();
-			sink.writeBytes(chunk);
-			transferredBytes += chunk.length;
-			onProgress?.({
-				transferredBytes,
-				totalBytes: Math.max(attributes.sizeBytes, transferredBytes),
-			});
-		} while (chunk.length === CHUNK_SIZE_BYTES);
+		await readChunks(handle, attributes.sizeBytes, sink, options);
 	} finally {
 		await handle.close().catch(noop);
 	}

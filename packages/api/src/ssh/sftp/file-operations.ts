@@ -55,6 +55,7 @@ async function toRemoteFile(
 		? await sftp.getAttributes(path).catch(() => entry)
 		: entry;
 	return {
+		id: path,
 		path,
 		name: entry.name,
 		isDirectory: type === "directory",

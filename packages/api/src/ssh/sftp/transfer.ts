@@ -2,17 +2,19 @@ import { AbortError, noop } from "es-toolkit";
 
 /** Fits into one 32 KiB channel packet together with the SFTP header. */
 export const CHUNK_SIZE_BYTES = 32_000;
+/** Each access to a local file is a native call, so it covers a block of chunks. */
+export const CHUNKS_PER_BLOCK = 16;
 /** Twice the 2 MB window of an SSH channel, so data is ready whenever the window opens. */
 const MAX_PENDING_REQUESTS = 128;
 
 export interface ByteSource {
 	sizeBytes: number;
-	/** Returns the next bytes, at most `length`, and none at the end. */
-	readBytes(length: number): Uint8Array;
+	/** Returns up to `length` bytes from `offset`, and none at the end. */
+	readBytes(offset: number, length: number): Promise<Uint8Array>;
 }
 
 export interface ByteSink {
-	writeBytes(bytes: Uint8Array): void;
+	appendBytes(bytes: Uint8Array): Promise<void>;
 }
 
 export interface TransferProgress {

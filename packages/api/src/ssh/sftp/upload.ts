@@ -9,6 +9,7 @@ import type { RemoteFileHandle, SftpChannel } from "./sftp-channel";
 import {
 	type ByteSource,
 	CHUNK_SIZE_BYTES,
+	CHUNKS_PER_BLOCK,
 	RequestPipeline,
 	type TransferOptions,
 } from "./transfer";
@@ -26,14 +27,20 @@ async function writeChunks(
 	{ signal, onProgress }: TransferOptions,
 ): Promise<void> {
 	const pipeline = new RequestPipeline<number>(signal);
+	const readBlock = (blockOffset: number) =>
+		source.readBytes(blockOffset, CHUNKS_PER_BLOCK * CHUNK_SIZE_BYTES);
 	let offset = 0;
-	let chunk = source.readBytes(CHUNK_SIZE_BYTES);
-	while (chunk.length > 0 || !pipeline.isEmpty) {
-		while (chunk.length > 0 && !pipeline.isFull) {
+	let unsentBytes = await readBlock(offset);
+	while (unsentBytes.length > 0 || !pipeline.isEmpty) {
+		while (unsentBytes.length > 0 && !pipeline.isFull) {
+			const chunk = unsentBytes.subarray(0, CHUNK_SIZE_BYTES);
 			const endOffset = offset + chunk.length;
 			pipeline.addRequest(handle.write(offset, chunk).then(() => endOffset));
 			offset = endOffset;
-			chunk = source.readBytes(CHUNK_SIZE_BYTES);
+			unsentBytes =
+				unsentBytes.length > chunk.length
+					? unsentBytes.subarray(chunk.length)
+					: await readBlock(offset);
 		}
 		const transferredBytes = await pipeline.takeResult();
 		onProgress?.({ transferredBytes, totalBytes: source.sizeBytes });

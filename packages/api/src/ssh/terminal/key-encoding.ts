@@ -37,21 +37,28 @@ export function applyControlModifier(text: string): string {
 	);
 }
 
+function countCommonPrefix(first: string[], second: string[]): number {
+	const mismatchIndex = first.findIndex(
+		(character, index) => character !== second[index],
+	);
+	return mismatchIndex === -1 ? first.length : mismatchIndex;
+}
+
 /**
- * Returns the input that turns `previousText` into `text` at a prompt. A soft
- * keyboard reports the whole text, and an IME rewrites its end.
+ * Returns a Backspace per character that an edit removed, then the inserted
+ * text. A soft keyboard reports only the whole text, and its caret can be anywhere.
  */
 export function encodeTextChange(previousText: string, text: string): string {
-	const previousCharacters = [...previousText];
-	const characters = [...text];
-	const mismatchIndex = previousCharacters.findIndex(
-		(character, index) => character !== characters[index],
+	const prefixLength = countCommonPrefix([...previousText], [...text]);
+	const previousTail = [...previousText].slice(prefixLength);
+	const tail = [...text].slice(prefixLength);
+	const suffixLength = countCommonPrefix(
+		[...previousTail].reverse(),
+		[...tail].reverse(),
 	);
-	const prefixLength =
-		mismatchIndex === -1 ? previousCharacters.length : mismatchIndex;
 	return (
-		KEY_CODES.backspace.repeat(previousCharacters.length - prefixLength) +
-		characters.slice(prefixLength).join("")
+		KEY_CODES.backspace.repeat(previousTail.length - suffixLength) +
+		tail.slice(0, tail.length - suffixLength).join("")
 	);
 }
 
