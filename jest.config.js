@@ -31,7 +31,7 @@ function createProject(platform) {
 		setupFilesAfterEnv: ["<rootDir>/test/support/jest-setup.ts"],
 		transform: {
 			// The same transforms as the app's bundle, React Compiler included.
-			"\\.[jt]sx?$": [
+			"\\.(mjs|[jt]sx?)$": [
 				"babel-jest",
 				{
 					presets: ["babel-preset-expo"],
