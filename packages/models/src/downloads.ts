@@ -1,19 +1,22 @@
 import type { List } from "./list";
+import type { DownloadProtocol } from "./releases";
 
 /** In KB/s of 1024 bytes, as every speed limit is. */
 export const MAX_SPEED_LIMIT_KILOBYTES = 1_000_000;
 export const MAX_DOWNLOAD_FILE_BYTES = 64 * 1024 * 1024;
 
 /** "processing" covers checking, moving, repair and unpacking. "completed" is a finished torrent that is stopped. */
-export type DownloadState =
-	| "downloading"
-	| "queued"
-	| "stalled"
-	| "processing"
-	| "seeding"
-	| "paused"
-	| "completed"
-	| "failed";
+export const downloadStates = [
+	"downloading",
+	"queued",
+	"stalled",
+	"processing",
+	"seeding",
+	"paused",
+	"completed",
+	"failed",
+] as const;
+export type DownloadState = (typeof downloadStates)[number];
 
 export interface DownloadItem {
 	/** Equals the `downloadId` that a library manager reports, ignoring case. */
@@ -83,11 +86,26 @@ export function isDownloadStopped({ state }: DownloadItem): boolean {
 
 /** True for a magnet link with a version 1 or version 2 info hash. */
 export function isMagnetLink(link: string): boolean {
-	return /^magnet:\?(.*&)?xt(\.\d+)?=urn(:|%3A)(btih(:|%3A)([\da-f]{40}|[a-z2-7]{32})|btmh(:|%3A)[\da-f]{68})(&|$)/i.test(
+	return /^magnet:\?(.*&)?xt(\.\d+)?=urn(:|%3A)(btih(:|%3A)([\da-f]{40}|[a-z2-7]{32})|btmh(:|%3A)[\da-f]{68})(&.*)?$/i.test(
 		link,
 	);
 }
 
-export function isHttpLink(link: string): boolean {
-	return /^https?:\/\/[^\s/]\S*$/i.test(link);
+/** True for an HTTP URL, and for a magnet link when `protocol` is "torrent". */
+export function isDownloadLink(
+	link: string,
+	protocol: DownloadProtocol,
+): boolean {
+	return (
+		/^https?:\/\/[^\s/]\S*$/i.test(link) ||
+		(protocol === "torrent" && isMagnetLink(link))
+	);
+}
+
+export function isValidSpeedLimit(kilobytesPerSecond: number): boolean {
+	return (
+		Number.isInteger(kilobytesPerSecond) &&
+		kilobytesPerSecond >= 0 &&
+		kilobytesPerSecond <= MAX_SPEED_LIMIT_KILOBYTES
+	);
 }

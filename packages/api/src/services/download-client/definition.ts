@@ -1,10 +1,9 @@
 import {
 	type DownloadItem,
 	type DownloadProtocol,
-	isHttpLink,
-	isMagnetLink,
+	isDownloadLink,
+	isValidSpeedLimit,
 	MAX_DOWNLOAD_FILE_BYTES,
-	MAX_SPEED_LIMIT_KILOBYTES,
 } from "@palmrack/models";
 import { formatBytes } from "@palmrack/utils";
 import type { DownloadSource, DownloadsCapability } from "../../capabilities";
@@ -46,10 +45,7 @@ function assertValidSource(
 		assertFileSize(source.file, MAX_DOWNLOAD_FILE_BYTES);
 	} else {
 		// Several clients would read any other text as a path on the server.
-		assertValidInput(
-			isHttpLink(source.url) ||
-				(protocol === "torrent" && isMagnetLink(source.url)),
-		);
+		assertValidInput(isDownloadLink(source.url, protocol));
 	}
 }
 
@@ -80,11 +76,7 @@ function addCommonRules(downloads: DownloadsCapability): DownloadsCapability {
 			return { ...queue, items };
 		},
 		async setSpeedLimit(kilobytesPerSecond) {
-			assertValidInput(
-				Number.isInteger(kilobytesPerSecond) &&
-					kilobytesPerSecond >= 0 &&
-					kilobytesPerSecond <= MAX_SPEED_LIMIT_KILOBYTES,
-			);
+			assertValidInput(isValidSpeedLimit(kilobytesPerSecond));
 			await downloads.setSpeedLimit(kilobytesPerSecond);
 		},
 		async addDownload(source, category) {

@@ -1,0 +1,33 @@
+import type { DownloadItem, DownloadState } from "@palmrack/models";
+import { normalizeSearchText } from "@palmrack/utils";
+
+export interface QueueFilter {
+	searchText: string;
+	state: DownloadState | "all";
+	/** The empty string matches every category. */
+	category: string;
+}
+
+export const emptyQueueFilter: QueueFilter = {
+	searchText: "",
+	state: "all",
+	category: "",
+};
+
+/** Each word is matched separately, because a release name has dots where the user types spaces. */
+export function filterQueueItems(
+	items: DownloadItem[],
+	{ searchText, state, category }: QueueFilter,
+): DownloadItem[] {
+	const searchWords = normalizeSearchText(searchText)
+		.split(/\s+/)
+		.filter(Boolean);
+	return items.filter(
+		(item) =>
+			(state === "all" || item.state === state) &&
+			(category === "" || item.category === category) &&
+			searchWords.every((word) =>
+				normalizeSearchText(item.title).includes(word),
+			),
+	);
+}
