@@ -37,6 +37,8 @@ function createProject(platform) {
 					presets: ["babel-preset-expo"],
 					plugins: [
 						["react-native-unistyles/plugin", { root: "apps/mobile/src" }],
+						// Metro implements `import()` itself; Jest needs it as `require`.
+						"@babel/plugin-transform-dynamic-import",
 					],
 					caller: {
 						name: "metro",
