@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { assert, describe, expect, it } from "vitest";
-import { toWebPushPayload } from "../src/push/web-push";
+import { toWebPushPayload } from "../src/push/web-push-client";
 import {
 	toAlertContent,
 	webhookPayloadSchema,

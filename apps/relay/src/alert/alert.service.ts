@@ -71,12 +71,14 @@ export class AlertService {
 	}
 
 	async setPushState(
-		alertId: string,
+		alertIds: number[],
 		pushState: Alert["pushState"],
 	): Promise<void> {
-		await this.prisma.models.Alert.where({
-			id: Number(alertId),
-		}).updateAndCount({ pushState });
+		if (alertIds.length > 0) {
+			await this.prisma.models.Alert.where((alert) =>
+				alert.id.in(alertIds),
+			).updateAndCount({ pushState });
+		}
 	}
 
 	async deleteAlertsBefore(date: Date): Promise<void> {

@@ -3,7 +3,8 @@ import {
 	Logger,
 	type OnApplicationBootstrap,
 } from "@nestjs/common";
-import { keyBy } from "es-toolkit";
+import type { Alert } from "@palmrack/models";
+import { delay } from "es-toolkit";
 import type { Job, JobResult } from "pg-boss";
 import { AlertService, type PendingAlert } from "../alert/alert.service";
 import { DeviceService } from "../device/device.service";
@@ -34,6 +35,9 @@ const WORKER_OPTIONS = {
 	perJobResults: true,
 } as const;
 
+/** Under load, jobs accumulate during this pause, so a batch shares its queries among many alerts. */
+const BATCH_PAUSE_MS = 150;
+
 type DeliveryJob = Job<{ alertId: number }>;
 
 /** Pushes each alert at least once. The phone replaces a repeated one, because it has the same id. */
@@ -60,53 +64,62 @@ export class DeliveryService implements OnApplicationBootstrap {
 	}
 
 	private async runJobs(jobs: DeliveryJob[]): Promise<JobResult[]> {
-		const pendingAlerts = await this.alertService.findPendingAlerts(
+		const failedIds = await this.deliverAlerts(
 			jobs.map(({ data }) => data.alertId),
 		);
-		const pendingAlertsById = keyBy(pendingAlerts, ({ alert }) => alert.id);
-		return Promise.all(
-			jobs.map((job) => this.runJob(job, pendingAlertsById[job.data.alertId])),
+		await delay(BATCH_PAUSE_MS);
+		return jobs.map(({ id, data }) => ({
+			id,
+			status: failedIds.includes(data.alertId) ? "failed" : "completed",
+		}));
+	}
+
+	/** Returns the ids of the alerts that need a retry. */
+	private async deliverAlerts(alertIds: number[]): Promise<number[]> {
+		const pendingAlerts = await this.alertService.findPendingAlerts(alertIds);
+		const results = await Promise.all(
+			pendingAlerts.map(async (pendingAlert) => ({
+				alertId: Number(pendingAlert.alert.id),
+				pushState: await this.deliverAlert(pendingAlert),
+			})),
 		);
+		const getAlertIds = (pushState: Alert["pushState"]) =>
+			results
+				.filter((result) => result.pushState === pushState)
+				.map(({ alertId }) => alertId);
+		await this.alertService.setPushState(getAlertIds("pushed"), "pushed");
+		await this.alertService.setPushState(getAlertIds("notPushed"), "notPushed");
+		return getAlertIds("pending");
 	}
 
-	private async runJob(
-		{ id, data }: DeliveryJob,
-		pendingAlert: PendingAlert | undefined,
-	): Promise<JobResult> {
-		try {
-			if (pendingAlert) {
-				await this.deliverAlert(pendingAlert);
-			}
-			return { id, status: "completed" };
-		} catch (error) {
-			this.logger.warn(
-				`Push of alert ${data.alertId} failed: ${formatError(error)}`,
-			);
-			return { id, status: "failed" };
-		}
-	}
-
+	/** Returns the alert's next state, which is "pending" after a failure that can be retried. */
 	private async deliverAlert({
 		alert,
 		deviceIdHash,
 		token,
-	}: PendingAlert): Promise<void> {
+	}: PendingAlert): Promise<Alert["pushState"]> {
 		if (!token) {
-			return this.alertService.setPushState(alert.id, "notPushed");
+			return "notPushed";
 		}
-		const { outcome, description } = await this.pushService.pushAlert(
-			token,
-			alert,
-		);
-		if (outcome === "tokenExpired") {
-			await this.deviceService.removeExpiredToken(deviceIdHash, token);
+		try {
+			const { outcome, description } = await this.pushService.pushAlert(
+				token,
+				alert,
+			);
+			if (outcome === "tokenExpired") {
+				await this.deviceService.removeExpiredToken(deviceIdHash, token);
+			}
+			if (outcome === "refused") {
+				this.logger.warn(
+					`Push of alert ${alert.id} was refused: ${description}`,
+				);
+			}
+			return outcome === "accepted" ? "pushed" : "notPushed";
+		} catch (error) {
+			this.logger.warn(
+				`Push of alert ${alert.id} failed: ${formatError(error)}`,
+			);
+			return "pending";
 		}
-		if (outcome === "refused") {
-			this.logger.warn(`Push of alert ${alert.id} was refused: ${description}`);
-		}
-		await this.alertService.setPushState(
-			alert.id,
-			outcome === "accepted" ? "pushed" : "notPushed",
-		);
 	}
 }

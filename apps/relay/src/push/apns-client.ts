@@ -9,6 +9,7 @@ import { type Alert, type ApnsToken, createAlertUrl } from "@palmrack/models";
 import { noop } from "es-toolkit";
 import { SignJWT } from "jose";
 import type { ApnsSettings } from "../settings/settings";
+import { ExpiringCache } from "../utils/expiring-cache";
 import {
 	PUSH_TIMEOUT_MS,
 	PUSH_TTL_SECONDS,
@@ -34,7 +35,9 @@ function toApnsPayload(alert: Alert): string {
 /** Sends notifications over one long-lived HTTP/2 session, as Apple requires. */
 export class ApnsClient {
 	private session?: ClientHttp2Session;
-	private providerToken?: { jwt: Promise<string>; expiresAt: number };
+	private readonly providerTokens = new ExpiringCache<Promise<string>>(
+		PROVIDER_TOKEN_LIFETIME_MS,
+	);
 
 	constructor(private readonly settings: ApnsSettings) {}
 
@@ -93,17 +96,13 @@ export class ApnsClient {
 	}
 
 	private getProviderToken(): Promise<string> {
-		if (!this.providerToken || this.providerToken.expiresAt <= Date.now()) {
-			const { keyId, teamId, privateKey } = this.settings;
-			this.providerToken = {
-				jwt: new SignJWT()
-					.setProtectedHeader({ alg: "ES256", kid: keyId })
-					.setIssuer(teamId)
-					.setIssuedAt()
-					.sign(privateKey),
-				expiresAt: Date.now() + PROVIDER_TOKEN_LIFETIME_MS,
-			};
-		}
-		return this.providerToken.jwt;
+		const { keyId, teamId, privateKey } = this.settings;
+		return this.providerTokens.getOrCreate(keyId, () =>
+			new SignJWT()
+				.setProtectedHeader({ alg: "ES256", kid: keyId })
+				.setIssuer(teamId)
+				.setIssuedAt()
+				.sign(privateKey),
+		);
 	}
 }

@@ -17,6 +17,7 @@ interface PushResponse {
 	description: string;
 }
 
+/** Throws for a status after which a retry can succeed. */
 export function toPushResult({
 	status,
 	expiredStatuses,

@@ -4,14 +4,16 @@ import { invariant } from "es-toolkit";
 import { SETTINGS, type Settings } from "../settings/settings";
 import { ApnsClient } from "./apns-client";
 import type { PushResult } from "./push-result";
-import { sendWebPush } from "./web-push";
+import { WebPushClient } from "./web-push-client";
 
 /** Selects the channel for a token, within what the operator's settings permit. */
 @Injectable()
 export class PushService implements OnApplicationShutdown {
+	private readonly webPushClient: WebPushClient;
 	private readonly apnsClient?: ApnsClient;
 
 	constructor(@Inject(SETTINGS) private readonly settings: Settings) {
+		this.webPushClient = new WebPushClient(settings.vapid);
 		this.apnsClient = settings.apns && new ApnsClient(settings.apns);
 	}
 
@@ -44,7 +46,7 @@ export class PushService implements OnApplicationShutdown {
 			return { outcome: "refused", description: refusal.message };
 		}
 		if (token.channel === "webPush") {
-			return sendWebPush(token, alert, this.settings.vapid);
+			return this.webPushClient.sendAlert(token, alert);
 		}
 		invariant(
 			this.apnsClient,
