@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import request from "supertest";
 import { afterEach, beforeAll, expect, it } from "vitest";
 import {
@@ -5,7 +6,6 @@ import {
 	type RelayDeployment,
 } from "../../support/relay/relay-deployment";
 import { postGrab, subscribeDevice } from "../../support/relay/relay-device";
-import { waitUntil } from "../../support/server-process";
 
 let deployment: RelayDeployment;
 
@@ -15,19 +15,30 @@ beforeAll(async () => {
 });
 afterEach(() => deployment.stopInstances());
 
-it.each([
-	["PORT", "eighty"],
-	// The database that the tests are given has no migrations.
-	["DATABASE_URL", process.env.DATABASE_URL],
-])("exits at start-up and names a bad %s", async (name, value) => {
-	const { child, getOutput } = await deployment.spawnInstance({
-		[name]: value,
+async function runUntilExit(settings: NodeJS.Dict<string>) {
+	const { child, getOutput } = await deployment.spawnInstance(settings);
+	const [exitCode] = await once(child, "close");
+	return { exitCode, output: getOutput() };
+}
+
+it("exits at start-up and names an invalid setting", async () => {
+	const result = await runUntilExit({ PORT: "eighty" });
+
+	expect(result).toEqual({
+		exitCode: 1,
+		output: expect.stringContaining("PORT must"),
 	});
+});
 
-	await waitUntil(async () => child.exitCode !== null, "the relay exits");
+it("exits at start-up and names DATABASE_URL when the database is missing", async () => {
+	const { href } = new URL("/palmrack_missing", process.env.DATABASE_URL);
 
-	expect(child.exitCode).toBe(1);
-	expect(getOutput()).toContain(`${name} must`);
+	const result = await runUntilExit({ DATABASE_URL: href });
+
+	expect(result).toEqual({
+		exitCode: 1,
+		output: expect.stringContaining("DATABASE_URL must"),
+	});
 });
 
 it("sends security headers", async () => {
