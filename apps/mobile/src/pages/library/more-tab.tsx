@@ -2,6 +2,7 @@ import type { LibraryDisk } from "@palmrack/models";
 import { formatBytes } from "@palmrack/utils";
 import { useTranslation } from "react-i18next";
 import { useOpenHistoryAction } from "../../actions/library/navigation";
+import { HealthSection } from "../../components/health/health-section";
 import {
 	ResourcePage,
 	ResourceView,
@@ -109,6 +110,7 @@ export function MoreTab({ connection }: ConnectionProps) {
 						connectionId={connection.id}
 						missingCount={totalCount ?? 0}
 					/>
+					<HealthSection connectionId={connection.id} />
 					<DiskSection connection={connection} />
 					<HistorySection connection={connection} />
 				</>
