@@ -29,14 +29,14 @@ const JOB_OPTIONS = {
 const WORKER_OPTIONS = {
 	// A slow push host delays one batch, while the other workers continue.
 	localConcurrency: 4,
-	batchSize: 50,
+	batchSize: 100,
 	burstWhenBatchFull: true,
 	notifyPollingIntervalSeconds: 5,
 	perJobResults: true,
 } as const;
 
 /** Under load, jobs accumulate during this pause, so a batch shares its queries among many alerts. */
-const BATCH_PAUSE_MS = 150;
+const BATCH_PAUSE_MS = 100;
 
 type DeliveryJob = Job<{ alertId: number }>;
 
