@@ -35,6 +35,8 @@ export const serviceFailureSchema = v.object({
 			"csrfProtection",
 			"upstreamUnreachable",
 			"subscriptionRequired",
+			"permissionDenied",
+			"nameTaken",
 			"hostKeyUnknown",
 			"hostKeyChanged",
 		]),

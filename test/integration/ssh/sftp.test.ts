@@ -113,7 +113,7 @@ describe("overwriting", () => {
 			createSource(Buffer.from("new")),
 		);
 
-		await expect(upload).rejects.toMatchObject({ reason: "duplicate" });
+		await expect(upload).rejects.toMatchObject({ reason: "nameTaken" });
 	});
 
 	it("keeps the file's mode", async ({ client, directory }) => {
@@ -221,7 +221,7 @@ describe("directories", () => {
 			createFile(directory, "second"),
 		);
 
-		await expect(renaming).rejects.toMatchObject({ reason: "duplicate" });
+		await expect(renaming).rejects.toMatchObject({ reason: "nameTaken" });
 	});
 
 	it("deletes a directory tree without following its links", async ({

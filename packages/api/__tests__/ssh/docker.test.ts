@@ -42,7 +42,7 @@ it.each([
 		failure: { detail: "Cannot connect to the Docker daemon" },
 		cause: "disabled",
 	},
-	{ failure: { reason: "forbidden" }, cause: "forbidden" },
+	{ failure: { reason: "permissionDenied" }, cause: "forbidden" },
 ] as const)(
 	"lists Docker as $cause after $failure",
 	async ({ failure, cause }) => {

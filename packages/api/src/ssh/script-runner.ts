@@ -31,7 +31,7 @@ function toExitError({
 		return new ServiceError("rejected", { reason: "unsupported", detail });
 	}
 	const reason = PERMISSION_ERROR_PATTERN.test(detail)
-		? "forbidden"
+		? "permissionDenied"
 		: undefined;
 	return new ServiceError("rejected", { reason, detail });
 }

@@ -63,7 +63,7 @@ function getUnavailabilityCause(
 	if (!(error instanceof ServiceError)) {
 		return undefined;
 	}
-	if (error.reason === "forbidden") {
+	if (error.reason === "permissionDenied") {
 		return "forbidden";
 	}
 	return error.reason === "unsupported" ||

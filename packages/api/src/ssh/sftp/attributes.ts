@@ -22,7 +22,7 @@ export async function assertPathUnused(
 	path: string,
 ): Promise<void> {
 	if (await findAttributes(sftp, path)) {
-		throw new ServiceError("rejected", { reason: "duplicate" });
+		throw new ServiceError("rejected", { reason: "nameTaken" });
 	}
 }
 

@@ -16,9 +16,9 @@ const LIST_TIMEOUT_MS = 60_000;
 export interface FileOperations {
 	/** "." is the home directory. */
 	listDirectory(path: string, options?: ReadOptions): Promise<RemoteDirectory>;
-	/** Fails with the reason `duplicate` when `path` exists. */
+	/** Fails with the reason `nameTaken` when `path` exists. */
 	createDirectory(path: string): Promise<void>;
-	/** Fails with the reason `duplicate` when `targetPath` exists. */
+	/** Fails with the reason `nameTaken` when `targetPath` exists. */
 	renameEntry(sourcePath: string, targetPath: string): Promise<void>;
 	/** Deletes a directory with its contents, and a symbolic link without its target. */
 	deleteEntry(file: RemoteFile): Promise<void>;

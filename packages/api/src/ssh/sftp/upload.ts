@@ -17,7 +17,7 @@ import {
 const DEFAULT_PERMISSIONS = 0o666;
 
 export interface UploadOptions extends TransferOptions {
-	/** Without it, an existing path fails with the reason `duplicate`. */
+	/** Without it, an existing path fails with the reason `nameTaken`. */
 	canOverwrite?: boolean;
 }
 

@@ -5,7 +5,7 @@ import { ServiceError } from "../../service-error";
 const DISCONNECTION_PATTERN = /^(Not connected|No response from server)/;
 const REASONS_BY_SFTP_STATUS = new Map<unknown, ServiceErrorReason>([
 	[2, "notFound"],
-	[3, "forbidden"],
+	[3, "permissionDenied"],
 	[8, "unsupported"],
 ]);
 

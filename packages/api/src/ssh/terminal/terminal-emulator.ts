@@ -1,6 +1,6 @@
 import "./navigator-polyfill";
-import unicodeAddon from "@xterm/addon-unicode11";
-import xterm from "@xterm/headless";
+import { Unicode11Addon } from "@xterm/addon-unicode11";
+import { Terminal } from "@xterm/headless";
 import { isEqual, range } from "es-toolkit";
 import type { TerminalSize } from "../ssh-connector";
 import {
@@ -26,7 +26,7 @@ interface EmulatorListener {
 /** The screen and keyboard of a terminal, without a connection or a renderer. */
 export class TerminalEmulator {
 	// The `buffer`, `parser` and `unicode` members are "proposed" API.
-	private readonly terminal = new xterm.Terminal({
+	private readonly terminal = new Terminal({
 		scrollback: SCROLLBACK_LINE_COUNT,
 		allowProposedApi: true,
 		logLevel: "off",
@@ -35,7 +35,7 @@ export class TerminalEmulator {
 
 	constructor({ onInput, onChange }: EmulatorListener) {
 		// The default Unicode 6 tables give an emoji one column, where servers assume two.
-		this.terminal.loadAddon(new unicodeAddon.Unicode11Addon());
+		this.terminal.loadAddon(new Unicode11Addon());
 		this.terminal.unicode.activeVersion = "11";
 		this.terminal.onData(onInput);
 		this.terminal.onWriteParsed(onChange);
