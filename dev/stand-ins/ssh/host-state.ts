@@ -1,3 +1,4 @@
+import type { TerminalSize } from "@palmrack/api/src/ssh";
 import { createFileTree, type FileNode } from "./file-tree";
 
 export const HOST_NAME = "homelab";
@@ -31,6 +32,7 @@ export interface HostState {
 	loginHostnames: string[];
 	/** Everything typed into a shell. */
 	shellInput: string;
+	shellSize?: TerminalSize;
 	bootedAt: number;
 	processes: StandInProcess[];
 	containers: StandInContainer[];

@@ -123,7 +123,9 @@ export function openShell(
 				handleCharacter(character);
 			}
 		},
-		resize() {},
+		resize(size) {
+			state.shellSize = size;
+		},
 		pause() {},
 		resume() {},
 	};

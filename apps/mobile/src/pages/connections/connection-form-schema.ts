@@ -87,6 +87,7 @@ export function createConnectionFormSchema(
 		values.username + values.secret !== "";
 	const isSentAsTyped =
 		values.authType === "apiKey" || values.authType === "token";
+	const usesPrivateKey = values.authType === "sshKey";
 	const createUrlSchema = (host: "primary" | "fallback") =>
 		v.pipe(
 			v.string(),
@@ -120,12 +121,13 @@ export function createConnectionFormSchema(
 		),
 		secret: v.pipe(
 			v.string(),
-			requireText(!definition.isCredentialOptional),
+			requireText(!definition.isCredentialOptional && !usesPrivateKey),
 			v.check(
 				(secret) => !isSentAsTyped || HEADER_VALUE_PATTERN.test(secret.trim()),
 				t("editor.errors.key"),
 			),
 		),
+		privateKey: v.pipe(v.string(), requireText(usesPrivateKey)),
 		headers: createHeadersSchema(needsAuthorizationHeader),
 	});
 }

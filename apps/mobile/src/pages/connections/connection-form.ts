@@ -27,8 +27,10 @@ export const connectionFormShape = v.object({
 	lanSsids: v.array(v.object({ ssid: v.string() })),
 	authType: v.picklist(authTypes),
 	username: v.string(),
-	/** The API key, token, password or private key. */
+	/** The API key, token or password. */
 	secret: v.string(),
+	/** Apart from `secret`, so that a change of `authType` never sends it as a password. */
+	privateKey: v.string(),
 	headers: connectionSecretsSchema.entries.headers,
 	/** The stored proxy logins. The editor shows URLs without them. */
 	proxyLogins: connectionSecretsSchema.entries.proxyLogins,
@@ -53,6 +55,8 @@ export function getFormValues(
 	const [firstSelfSignedHost = "primary", secondSelfSignedHost] = stored
 		? getSelfSignedHosts(stored)
 		: [];
+	const storedSecret = secrets ? getSecret(secrets.credentials) : "";
+	const hasPrivateKey = stored?.authType === "sshKey";
 	return {
 		name: stored?.name ?? definition.displayName,
 		primaryUrl: stored?.primaryUrl ?? "",
@@ -60,7 +64,8 @@ export function getFormValues(
 		lanSsids: stored?.lanSsids.map((ssid) => ({ ssid })) ?? [],
 		authType: stored?.authType ?? definition.authTypes[0],
 		username: secrets ? getUsername(secrets.credentials) : "",
-		secret: secrets ? getSecret(secrets.credentials) : "",
+		secret: hasPrivateKey ? "" : storedSecret,
+		privateKey: hasPrivateKey ? storedSecret : "",
 		headers:
 			secrets?.headers ??
 			stored?.headerNames.map((key) => ({ key, value: "" })) ??
@@ -138,7 +143,7 @@ export function toConnectionInput(
 		secrets: {
 			credentials: createCredentials(
 				values.authType,
-				secret,
+				values.authType === "sshKey" ? values.privateKey : secret,
 				values.username.trim(),
 			),
 			headers: values.headers

@@ -1,4 +1,5 @@
 import type { HostTestResult } from "@palmrack/api";
+import type { AuthType } from "@palmrack/models";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -10,6 +11,39 @@ import { BottomBar } from "../../components/screen/bottom-bar";
 import { HStack, VStack } from "../../primitives/stack";
 import { describeFailure } from "../../runtime/describe-error";
 import type { ConnectionFormValues } from "./connection-form";
+
+function TestResultNotice({
+	result,
+	authType,
+}: {
+	result: HostTestResult;
+	authType: AuthType;
+}) {
+	const { t } = useTranslation();
+	const title = t(`services.state.${result.host}`);
+	if (result.isOk) {
+		const message = result.version
+			? t("editor.connectedVersion", { version: result.version })
+			: t("editor.connected");
+		return <Notice tone="success" title={title} message={message} />;
+	}
+	if (result.failure.reason === "hostKeyUnknown") {
+		return (
+			<Notice
+				tone="warning"
+				title={title}
+				message={t("ssh.hostKey.untested")}
+			/>
+		);
+	}
+	return (
+		<Notice
+			tone="error"
+			title={title}
+			message={describeFailure(result.failure, authType)}
+		/>
+	);
+}
 
 interface EditorBarProps {
 	form: UseFormReturn<ConnectionFormValues>;
@@ -24,16 +58,7 @@ export function EditorBar({
 	testAction,
 	saveAction,
 }: EditorBarProps) {
-	const { t } = useTranslation();
 	const authType = useWatch({ control: form.control, name: "authType" });
-	const describeResult = (result: HostTestResult) => {
-		if (!result.isOk) {
-			return describeFailure(result.failure, authType);
-		}
-		return result.version
-			? t("editor.connectedVersion", { version: result.version })
-			: t("editor.connected");
-	};
 	return (
 		<BottomBar>
 			<View style={styles.content}>
@@ -41,11 +66,10 @@ export function EditorBar({
 					<ScrollView style={styles.results}>
 						<VStack gap={1}>
 							{testResults.map((result) => (
-								<Notice
+								<TestResultNotice
 									key={result.host}
-									tone={result.isOk ? "success" : "error"}
-									title={t(`services.state.${result.host}`)}
-									message={describeResult(result)}
+									result={result}
+									authType={authType}
 								/>
 							))}
 						</VStack>

@@ -19,6 +19,7 @@ import { AddressSection } from "./sections/address-section";
 import { CertificateSection } from "./sections/certificate-section";
 import { CredentialsSection } from "./sections/credentials-section";
 import { HeadersSection } from "./sections/headers-section";
+import { HostKeySection } from "./sections/host-key-section";
 import { NetworksSection } from "./sections/networks-section";
 import { SignInSection } from "./sections/sign-in-section";
 import { useConnectionEditor } from "./use-connection-editor";
@@ -85,6 +86,7 @@ export function EditorPage({
 				<AddressSection {...sectionProps} />
 				<SignInSection {...sectionProps} />
 				<CredentialsSection {...sectionProps} />
+				{connection && <HostKeySection connection={connection} />}
 				<NetworksSection {...sectionProps} />
 				{definition.protocol === "http" && (
 					<>

@@ -5,6 +5,7 @@ import { TextField } from "../../../components/form/text-field";
 import { Section } from "../../../components/section";
 import { Card } from "../../../primitives/card";
 import { needsUsername } from "../connection-form-schema";
+import { PrivateKeyField } from "../private-key/private-key-field";
 import type { EditorSectionProps } from "./section-props";
 
 export function CredentialsSection({
@@ -36,13 +37,17 @@ export function CredentialsSection({
 						autoComplete="username"
 					/>
 				)}
-				<TextField
-					control={control}
-					name="secret"
-					label={t(`editor.credentials.types.${authType}`)}
-					hint={t(`kinds.${definition.kind}.credentialHint`)}
-					isSecret
-				/>
+				{authType === "sshKey" ? (
+					<PrivateKeyField control={control} />
+				) : (
+					<TextField
+						control={control}
+						name="secret"
+						label={t(`editor.credentials.types.${authType}`)}
+						hint={t(`kinds.${definition.kind}.credentialHint`)}
+						isSecret
+					/>
+				)}
 			</Card>
 		</Section>
 	);

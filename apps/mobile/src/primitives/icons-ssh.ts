@@ -1,0 +1,11 @@
+export { default as ArrowDownKeyIcon } from "iconsax-react-nativejs/dist/esm/ArrowDown";
+export { default as ArrowLeftKeyIcon } from "iconsax-react-nativejs/dist/esm/ArrowLeft";
+export { default as ArrowRightKeyIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight";
+export { default as ArrowUpKeyIcon } from "iconsax-react-nativejs/dist/esm/ArrowUp";
+export { default as FingerprintIcon } from "iconsax-react-nativejs/dist/esm/FingerScan";
+export { default as KeyboardIcon } from "iconsax-react-nativejs/dist/esm/Keyboard";
+export { default as DecreaseIcon } from "iconsax-react-nativejs/dist/esm/Minus";
+export { default as UntrustedIcon } from "iconsax-react-nativejs/dist/esm/ShieldCross";
+export { default as ForceKillIcon } from "iconsax-react-nativejs/dist/esm/Slash";
+export { default as FontSizeIcon } from "iconsax-react-nativejs/dist/esm/Smallcaps";
+export { default as UnlockIcon } from "iconsax-react-nativejs/dist/esm/Unlock";
