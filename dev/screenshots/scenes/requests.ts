@@ -30,9 +30,9 @@ export const scenes: Scene[] = [
 		name: "requests-swipe",
 		path: "/services/seerr",
 		async prepare(page) {
-			await page.mouse.move(60, 280);
+			await page.mouse.move(150, 270);
 			await page.mouse.down();
-			await page.mouse.move(200, 280, { steps: 10 });
+			await page.mouse.move(290, 270, { steps: 10 });
 		},
 	},
 	{

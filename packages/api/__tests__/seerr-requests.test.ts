@@ -15,7 +15,7 @@ import {
 } from "@palmrack/test/support/request-managers";
 import { noop } from "es-toolkit";
 import { Router } from "express";
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 
 function updateEveryRequest(
 	state: SeerrState,
@@ -190,4 +190,18 @@ it("reports a 404 for a request that still exists as a failure", async () => {
 		code: "http",
 		status: 404,
 	});
+});
+
+it("hands an approved request to the library manager once", async () => {
+	const onApprove = vi.fn();
+	const { mediaRequests } = await startRequestManager(createSeerrFake, {
+		onApprove,
+	});
+	const { id } = await getRequestByTitle(mediaRequests, "Aurora Freight");
+
+	await mediaRequests.approveRequest(id);
+
+	expect(onApprove).toHaveBeenCalledExactlyOnceWith(
+		expect.objectContaining({ id: Number(id) }),
+	);
 });

@@ -102,3 +102,23 @@ it("encodes a search term strictly enough for the request validator", async () =
 		"/api/v1/search?query=M%2AA%2AS%2AH%20%28it%27s%20on%21%29%20%2B%26&page=1",
 	);
 });
+
+it("marks a season that is available without a request, but not a deleted one", async () => {
+	const { fake, mediaRequests } = await startRequestManager(createSeerrFake);
+	const seasons = [
+		{ seasonNumber: 1, status: 5 },
+		{ seasonNumber: 2, status: 7 },
+	];
+	fake.intercept(
+		Router().get("/api/v1/tv/:id", (_request, response) =>
+			response.json({ seasons, mediaInfo: { seasons } }),
+		),
+	);
+
+	const options = await mediaRequests.getRequestOptions(getTmdbRef("Foxglove"));
+
+	expect(options.seasons).toMatchObject([
+		{ isRequested: true },
+		{ isRequested: false },
+	]);
+});

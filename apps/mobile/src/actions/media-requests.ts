@@ -13,7 +13,7 @@ import {
 	ApproveIcon,
 	DeclineIcon,
 	InfoIcon,
-	RestartIcon,
+	RefreshIcon,
 } from "../primitives/icons";
 import { createStatusUpdates, getRequestsRef } from "../queries/media-requests";
 import type { Action } from "./action";
@@ -87,7 +87,7 @@ export function useRequestActions(target: RequestTarget) {
 	});
 	const retryAction = useStatusAction(target, {
 		label: t("common.retry"),
-		icon: RestartIcon,
+		icon: RefreshIcon,
 		fromStatus: "failed",
 		toStatus: "approved",
 		send: async (mediaRequests) => mediaRequests.retryRequest?.(request.id),

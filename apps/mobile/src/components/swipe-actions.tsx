@@ -63,7 +63,10 @@ function ActionPanel({
 	);
 }
 
-/** Runs an action when its content is swiped. The content must offer the same actions as buttons. */
+/**
+ * Runs an action when its content is swiped, while both actions are available.
+ * The content must offer the same actions as buttons.
+ */
 export function SwipeActions({
 	swipeRightAction,
 	swipeLeftAction,
@@ -76,6 +79,7 @@ export function SwipeActions({
 		playImpactHaptic();
 		(translationX > 0 ? swipeRightAction : swipeLeftAction)?.run();
 	};
+	// Activation cancels a press inside the content, so a swipe can start on a button.
 	const gesture = usePanGesture({
 		testID,
 		enabled: isEnabled,

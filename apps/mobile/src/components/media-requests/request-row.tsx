@@ -13,6 +13,7 @@ import { StatusBadge } from "../../primitives/badge";
 import { Icon } from "../../primitives/icon";
 import { UserIcon } from "../../primitives/icons";
 import { Pressable } from "../../primitives/pressable";
+import { ProgressBar } from "../../primitives/progress-bar";
 import { HStack, VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import { useRequestTitle } from "../../queries/media-requests";
@@ -119,20 +120,22 @@ export function RequestRow({ connectionId, request }: RequestRowProps) {
 						onOpenMenu={openMenu}
 					>
 						<RequesterLine request={request} />
-						{request.status !== "pending" && (
-							<HStack style={styles.state}>
-								<StatusBadge {...describeRequestState(request)} />
-							</HStack>
-						)}
 					</Row>
-					{(approveAction || retryAction) && (
-						<HStack isWrapping style={styles.buttons}>
-							<RequestButtons
-								actions={[approveAction, declineAction, retryAction]}
-								name={name}
-							/>
-						</HStack>
-					)}
+					<HStack isWrapping style={styles.footer}>
+						{request.status !== "pending" && (
+							<StatusBadge {...describeRequestState(request)} />
+						)}
+						{request.status === "approved" &&
+							request.progress !== undefined && (
+								<VStack isFlexible>
+									<ProgressBar progress={request.progress} />
+								</VStack>
+							)}
+						<RequestButtons
+							actions={[approveAction, declineAction, retryAction]}
+							name={name}
+						/>
+					</HStack>
 				</VStack>
 			</HStack>
 		</SwipeActions>
@@ -142,6 +145,5 @@ export function RequestRow({ connectionId, request }: RequestRowProps) {
 const styles = StyleSheet.create((theme) => ({
 	poster: { paddingVertical: theme.spacing(1.5) },
 	requester: { flexShrink: 1 },
-	state: { marginTop: theme.spacing(0.5) },
-	buttons: { maxWidth: theme.spacing(40), paddingBottom: theme.spacing(1.5) },
+	footer: { maxWidth: theme.spacing(40), paddingBottom: theme.spacing(1.5) },
 }));

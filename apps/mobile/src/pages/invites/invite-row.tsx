@@ -11,7 +11,7 @@ import { ROW_ARTWORK_WIDTH, Row } from "../../components/row";
 import { ContextMenu } from "../../components/sheet/context-menu";
 import { useSheet } from "../../hooks/use-sheet";
 import { StatusBadge } from "../../primitives/badge";
-import { ClockIcon, InviteIcon, UserIcon } from "../../primitives/icons";
+import { ClockIcon, QrCodeIcon, UserIcon } from "../../primitives/icons";
 import { HStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import { getInviteLink } from "./invite-link";
@@ -19,7 +19,7 @@ import { describeInviteAccess, describeInviteLimits } from "./invite-text";
 import { type InviteProps, ShareInviteSheet } from "./share-invite-sheet";
 
 const STATUS_APPEARANCES = {
-	active: { icon: InviteIcon, tone: "accent" },
+	active: { icon: QrCodeIcon, tone: "accent" },
 	used: { icon: UserIcon, tone: "secondary" },
 	expired: { icon: ClockIcon, tone: "warning" },
 } as const;
@@ -72,14 +72,16 @@ export function InviteRow({ connection, invite }: InviteProps) {
 				openSheet(<InviteMenu connection={connection} invite={invite} />)
 			}
 		>
-			<HStack isWrapping>
+			<HStack>
 				<StatusBadge
 					label={t(`invites.statuses.${status}`)}
 					tone={STATUS_APPEARANCES[status].tone}
 				/>
-				<Text variant="caption" tone="secondary">
-					{describeInviteAccess(invite)}
-				</Text>
+				<VStack isFlexible>
+					<Text variant="caption" tone="secondary">
+						{describeInviteAccess(invite)}
+					</Text>
+				</VStack>
 			</HStack>
 		</Row>
 	);

@@ -10,6 +10,7 @@ import { CheckboxListField } from "../../components/form/checkbox-list-field";
 import { SwitchField } from "../../components/form/switch-field";
 import { describeSeason } from "../../components/media-requests/request-text";
 import { ResourceView } from "../../components/resource/resource-view";
+import { Sheet } from "../../components/sheet/sheet";
 import { useSheetDiscardGuard } from "../../hooks/use-sheet";
 import { VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
@@ -88,10 +89,11 @@ export function CreateRequestSheet({
 	connectionId,
 	candidate,
 }: CandidateProps) {
+	const { t } = useTranslation();
 	const state = useResource(getRequestOptionsResource(connectionId, candidate));
 	const { overview } = candidate.title;
 	return (
-		<VStack gap={1.5}>
+		<Sheet title={t(`requests.createTitles.${candidate.mediaType}`)}>
 			<VStack>
 				<CandidateRow connectionId={connectionId} candidate={candidate} />
 				{overview ? (
@@ -109,6 +111,6 @@ export function CreateRequestSheet({
 					/>
 				)}
 			</ResourceView>
-		</VStack>
+		</Sheet>
 	);
 }
