@@ -12,7 +12,7 @@ import { ContextMenu } from "../../components/sheet/context-menu";
 import { useSheet } from "../../hooks/use-sheet";
 import { StatusBadge } from "../../primitives/badge";
 import { ClockIcon, QrCodeIcon, UserIcon } from "../../primitives/icons";
-import { HStack } from "../../primitives/stack";
+import { HStack, VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import { getInviteLink } from "./invite-link";
 import { describeInviteAccess, describeInviteLimits } from "./invite-text";
