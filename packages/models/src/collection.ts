@@ -45,3 +45,17 @@ export interface CollectionGrowth {
 	/** Keyed by library id. Undefined when `source` is "recorded". */
 	checkpoints?: Record<string, GrowthCheckpoint>;
 }
+
+/** Returns the points from the day `dayStartAt`. A day without a point has the count of the point before it. */
+export function getGrowthSince(
+	points: GrowthPoint[],
+	dayStartAt: number,
+): GrowthPoint[] {
+	const initialPoint = points.findLast(
+		(point) => point.dayStartAt <= dayStartAt,
+	);
+	const laterPoints = points.filter((point) => point.dayStartAt > dayStartAt);
+	return initialPoint
+		? [{ ...initialPoint, dayStartAt }, ...laterPoints]
+		: laterPoints;
+}

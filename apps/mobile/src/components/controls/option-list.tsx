@@ -6,7 +6,7 @@ import { type Option, OptionRow } from "./option-row";
 export interface SelectionProps<Value> {
 	options: readonly Option<Value>[];
 	value: Value | undefined;
-	onChange(value: Value): void;
+	onChange(value: NoInfer<Value>): void;
 }
 
 /** A radio group. */
