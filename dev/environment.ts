@@ -1,3 +1,4 @@
+import type { AccountUrls } from "@palmrack/api";
 import type { Credentials, ServiceKind } from "@palmrack/models";
 
 /** The login of every fake service in development. */
@@ -14,4 +15,5 @@ export interface DevEnvironment {
 	runId: string;
 	isEmpty: boolean;
 	services: DevService[];
+	accountUrls: AccountUrls;
 }

@@ -1,11 +1,17 @@
+import type { AccountUrls } from "@palmrack/api";
 import { serviceKinds } from "@palmrack/models";
 import type { FakeFactory } from "@palmrack/test/fake-server/fake-service";
 import { listen } from "@palmrack/test/fake-server/listen";
+import {
+	createPlexAccountFake,
+	toAccountUrls,
+} from "@palmrack/test/fake-server/plex/account";
 import { fakeFactories } from "@palmrack/test/fake-server/registry";
 import { DEV_LOGIN, type DevService } from "./environment";
 import { previewMiddleware } from "./preview/middleware";
 
 const TICK_SECONDS = 1;
+const APPROVAL_INTERVAL_MS = 3_000;
 
 interface FakeServicesOptions {
 	host: string;
@@ -37,4 +43,27 @@ export function startFakeServices({
 			return { kind: fake.kind, url, credentials: fake.credentials };
 		}),
 	);
+}
+
+/** Starts the fake of Plex's account service, whose account owns the Plex fake in `services`. */
+export async function startFakeAccountService(
+	host: string,
+	services: DevService[],
+): Promise<AccountUrls> {
+	const account = createPlexAccountFake(
+		services
+			.filter(({ kind }) => kind === "plex")
+			.map(({ url }) => ({
+				name: "Tower",
+				accessToken: DEV_LOGIN.secret,
+				connections: [{ uri: url, local: true }],
+			})),
+	);
+	// The browser stand-in shows no page, so each sign-in is approved without the user.
+	setInterval(account.approvePins, APPROVAL_INTERVAL_MS);
+	const { url } = await listen(account, {
+		host,
+		middleware: previewMiddleware,
+	});
+	return toAccountUrls(url);
 }

@@ -27,6 +27,7 @@ function openStorage(id: string) {
 
 const runtime = createRuntime({
 	...createStandIns(createPreviewTransport()),
+	accountUrls: environment.accountUrls,
 	recordStorage: openStorage("records"),
 	snapshotStorage: openStorage("snapshots"),
 	secretStore: createSecretStore(openStorage("secrets")),

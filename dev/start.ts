@@ -2,7 +2,7 @@
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { DEV_LOGIN } from "./environment";
-import { startFakeServices } from "./fake-services";
+import { startFakeAccountService, startFakeServices } from "./fake-services";
 import { startMetro } from "./metro";
 
 const FIRST_FAKE_PORT = 18700;
@@ -25,10 +25,12 @@ async function startDevelopment(): Promise<void> {
 			port: { type: "string", default: "8081" },
 		},
 	});
+	const host = values.lan ? findLanAddress() : "127.0.0.1";
 	const services = await startFakeServices({
-		host: values.lan ? findLanAddress() : "127.0.0.1",
+		host,
 		firstPort: FIRST_FAKE_PORT,
 	});
+	const accountUrls = await startFakeAccountService(host, services);
 	console.log(`
 Fake services (username "${DEV_LOGIN.username}"; key, token or password "${DEV_LOGIN.secret}"):
 ${services.map(({ kind, url }) => `  ${kind.padEnd(14)}${url}`).join("\n")}
@@ -38,7 +40,12 @@ Phone:            install a development build of dev/ (docs/building.md), and st
 Stop:             Ctrl+C
 `);
 	const metro = startMetro(
-		{ runId: crypto.randomUUID(), services, isEmpty: values.empty },
+		{
+			runId: crypto.randomUUID(),
+			services,
+			accountUrls,
+			isEmpty: values.empty,
+		},
 		[values.lan ? "--lan" : "--localhost", "--port", values.port],
 		{ stdio: "inherit" },
 	);

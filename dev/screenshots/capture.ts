@@ -5,7 +5,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { findFreePort, waitUntil } from "@palmrack/test/support/server-process";
 import { type Browser, chromium, type Page } from "playwright-core";
-import { startFakeServices } from "../fake-services";
+import { startFakeAccountService, startFakeServices } from "../fake-services";
 import { startMetro } from "../metro";
 import type { Scene } from "./scene";
 
@@ -45,7 +45,10 @@ function loadScenes(): Scene[] {
 }
 
 async function waitUntilLoaded(page: Page): Promise<void> {
-	await page.getByRole("heading").first().waitFor({ timeout: 120_000 });
+	await page
+		.getByRole("heading", { includeHidden: true })
+		.first()
+		.waitFor({ state: "attached", timeout: 120_000 });
 	await page
 		.getByLabel("Loading", { exact: true })
 		.filter({ visible: true })
@@ -107,9 +110,10 @@ async function captureScenes(): Promise<void> {
 	const appUrl = `http://localhost:${port}`;
 	const runId = String(port);
 	const services = await startFakeServices({ host: "127.0.0.1" });
+	const accountUrls = await startFakeAccountService("127.0.0.1", services);
 	// CI=1 turns Metro's file watcher off.
 	startMetro(
-		{ runId, services, isEmpty: false },
+		{ runId, services, accountUrls, isEmpty: false },
 		["--localhost", "--port", String(port)],
 		{
 			stdio: ["ignore", "ignore", "inherit"],

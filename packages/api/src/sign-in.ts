@@ -16,12 +16,10 @@ export interface AccountUrls {
 export interface WebSignInOptions {
 	accountUrls: AccountUrls;
 	transport: HttpTransport;
-	deviceId: string;
+	deviceId?: string;
 }
 
-export type CodeSignInOptions = Omit<HttpClientOptions, "credentials"> & {
-	deviceId: string;
-};
+export type CodeSignInOptions = Omit<HttpClientOptions, "credentials">;
 
 export interface OwnedServer {
 	id: string;

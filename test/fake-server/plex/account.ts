@@ -1,9 +1,7 @@
-// Imitates plex.tv: the PIN flow, its sign-in page and the account's devices.
+// Imitates plex.tv: the PIN flow and the account's devices.
 import { randomUUID } from "node:crypto";
 import type { AccountUrls } from "@palmrack/api";
 import { Router } from "express";
-
-const SIGN_IN_PAGE = `<!doctype html><meta name="viewport" content="width=device-width"><title>Fake Plex sign-in</title><form method="post"><button>Approve sign-in</button></form>`;
 
 interface Pin {
 	id: number;
@@ -39,13 +37,6 @@ export function createPlexAccountFake(devices: AccountDevice[]) {
 	};
 
 	const router = Router();
-	router.get("/auth", (_request, response) => {
-		response.send(SIGN_IN_PAGE);
-	});
-	router.post("/auth", (_request, response) => {
-		approvePins();
-		response.send("Approved. You can close this window.");
-	});
 	router.post("/api/v2/pins", (request, response) => {
 		const pin = {
 			id: nextPinId++,

@@ -17,6 +17,8 @@ import {
 import type { ServiceResponse } from "./service-response";
 import type { HttpTransport } from "./transport";
 
+export const DEFAULT_DEVICE_ID = "palmrack";
+
 export interface SessionOptions {
 	connection: ClientConnection;
 	credentials: Credentials;
@@ -41,7 +43,7 @@ export class HostSession {
 			connection,
 			credentials,
 			transport,
-			deviceId = "palmrack",
+			deviceId = DEFAULT_DEVICE_ID,
 		}: SessionOptions,
 		host: Host,
 		onCredentialRejected?: () => void,

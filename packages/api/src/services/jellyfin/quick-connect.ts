@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { ConnectionHttpClient } from "../../http/connection-http-client";
 import { encodeJson } from "../../http/encoding";
+import { DEFAULT_DEVICE_ID } from "../../http/host-session";
 import type { HttpClient } from "../../http/service-request";
 import type { HttpServiceDefinition } from "../../service-definition";
 import type { CodeSignInOptions } from "../../sign-in";
@@ -14,7 +15,7 @@ const approvalSchema = v.object({ Authenticated: v.boolean() });
 /** Creates a client that selects a host and sends custom headers as usual, but has no credential. */
 function createAnonymousClient(
 	definition: HttpServiceDefinition,
-	options: CodeSignInOptions,
+	{ deviceId = DEFAULT_DEVICE_ID, ...options }: CodeSignInOptions,
 ): HttpClient {
 	return new ConnectionHttpClient(
 		{
@@ -31,7 +32,7 @@ function createAnonymousClient(
 			...options,
 			credentials: { authType: "token", token: "" },
 			// A sign-in with a known device id would revoke the token of a saved connection.
-			deviceId: `${options.deviceId}-${Date.now()}`,
+			deviceId: `${deviceId}-${Date.now()}`,
 		},
 	);
 }

@@ -4,6 +4,7 @@ import { runAbortable } from "../../abort";
 import { addHeaders } from "../../http/authenticator";
 import { encodeComponent, encodeQuery } from "../../http/encoding";
 import { HostChannel } from "../../http/host-channel";
+import { DEFAULT_DEVICE_ID } from "../../http/host-session";
 import { mapCommonError } from "../../http/response-error";
 import {
 	DEFAULT_TIMEOUT_MS,
@@ -48,7 +49,7 @@ export function getClientHeaders(deviceId: string): Record<string, string> {
 }
 
 async function sendToAccount(
-	{ transport, deviceId }: WebSignInOptions,
+	{ transport, deviceId = DEFAULT_DEVICE_ID }: WebSignInOptions,
 	baseUrl: string,
 	request: ServiceRequest,
 	token = "",
@@ -128,7 +129,7 @@ export async function startPlexSignIn(options: WebSignInOptions) {
 	});
 	const { id, code } = pinResponse.parse(pinSchema);
 	const pageQuery = encodeQuery({
-		clientID: options.deviceId,
+		clientID: options.deviceId ?? DEFAULT_DEVICE_ID,
 		code,
 		"context[device][product]": CLIENT_NAME,
 	});
