@@ -1,4 +1,5 @@
 export * from "./compute";
+export * from "./nas-health";
 
 export type NasArrayState = "started" | "stopped" | "faulted";
 

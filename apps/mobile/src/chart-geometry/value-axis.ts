@@ -23,7 +23,8 @@ export type ChartUnit =
 
 const UNIT_RULES: Record<ChartUnit, UnitRules> = {
 	count: { format: formatCount, minAxisValue: 3 },
-	fraction: { format: formatPercent, minAxisValue: 0.1 },
+	// A line at the top of a percentage axis reads as full, so that axis always reaches 100%.
+	fraction: { format: formatPercent, minAxisValue: 1 },
 	bytes: { format: formatBytes, minAxisValue: 3072, isBinary: true },
 	bytesPerSecond: { format: formatSpeed, minAxisValue: 3072, isBinary: true },
 	bitsPerSecond: { format: formatBitrate, minAxisValue: 3000 },

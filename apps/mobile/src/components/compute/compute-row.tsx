@@ -15,7 +15,7 @@ import { HStack, VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import type { ComputeSource } from "../../queries/compute";
 import type { Tone } from "../../theme/colors";
-import { ActionIconButton } from "../action-button";
+import { ActionButton } from "../action-button";
 import { IconTile } from "../icon-tile";
 import { Row } from "../row";
 import { ContextMenu } from "../sheet/context-menu";
@@ -92,15 +92,14 @@ export function ComputeRow(props: ComputeRowProps) {
 			title={item.name}
 			leading={<ComputeGlyph item={item} />}
 			trailing={
-				<ActionIconButton
+				<ActionButton
 					action={action}
-					label={t("compute.actionOnItem", {
+					icon={undefined}
+					accessibilityLabel={t("compute.actionOnItem", {
 						action: action.label,
 						name: item.name,
 					})}
-					tone={action.isDestructive ? "secondary" : "accent"}
-					isFilled
-					isBold
+					variant={action.isDestructive ? "secondary" : "primary"}
 				/>
 			}
 			onPress={isVm ? undefined : () => onOpenLogs(item.id)}

@@ -1,4 +1,4 @@
-import { formatClockTime } from "@palmrack/utils";
+import { lightFormat } from "date-fns/lightFormat";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import {
@@ -36,7 +36,7 @@ function LogLineRow({ line: { loggedAt, message } }: { line: LogRow }) {
 		<HStack align="flex-start" style={styles.line}>
 			{loggedAt !== undefined && (
 				<Text variant="monospace" tone="secondary">
-					{formatClockTime(loggedAt)}
+					{lightFormat(loggedAt, "HH:mm:ss")}
 				</Text>
 			)}
 			<Text

@@ -1,0 +1,96 @@
+import {
+	getTemperatureSeverity,
+	type NasDisk,
+	nasDiskRoles,
+} from "@palmrack/models";
+import { formatCount } from "@palmrack/utils";
+import { maxBy, sumBy } from "es-toolkit";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "../../components/empty-state";
+import { FigureRow } from "../../components/facts";
+import { ResourcePage } from "../../components/resource/resource-view";
+import { RowGroup, Section } from "../../components/section";
+import type { ConnectionProps } from "../../components/services/service-tab";
+import { Card } from "../../primitives/card";
+import { DiskIcon } from "../../primitives/icons";
+import { getArrayResource, getDisksResource } from "../../queries/nas";
+import { useResource } from "../../queries/use-resource";
+import { DiskRow } from "./disk-row";
+import { FaultNotices } from "./sections/fault-notices";
+
+function DiskSummary({ disks }: { disks: NasDisk[] }) {
+	const { t } = useTranslation();
+	const hottestDisk = maxBy(disks, (disk) => disk.temperatureCelsius ?? 0);
+	const degrees = hottestDisk?.temperatureCelsius;
+	const errorCount = sumBy(disks, (disk) => disk.errorCount);
+	const standbyCount = disks.filter((disk) => disk.isStandby).length;
+	return (
+		<Card>
+			<FigureRow
+				figures={[
+					{ label: t("nas.disks.total"), value: formatCount(disks.length) },
+					{ label: t("nas.disks.inStandby"), value: formatCount(standbyCount) },
+					{
+						label: t("nas.disks.hottest"),
+						value:
+							degrees !== undefined && t("nas.disks.temperature", { degrees }),
+						tone: hottestDisk && getTemperatureSeverity(hottestDisk),
+					},
+					{
+						label: t("nas.disks.errors"),
+						value: formatCount(errorCount),
+						tone: errorCount > 0 ? "error" : "text",
+					},
+				]}
+			/>
+		</Card>
+	);
+}
+
+function DiskGroups({ disks }: { disks: NasDisk[] }) {
+	const { t } = useTranslation();
+	if (disks.length === 0) {
+		return (
+			<EmptyState
+				icon={DiskIcon}
+				title={t("nas.disks.emptyTitle")}
+				message={t("nas.disks.emptyMessage")}
+			/>
+		);
+	}
+	const groups = nasDiskRoles
+		.map((role) => ({
+			role,
+			members: disks.filter((disk) => disk.role === role),
+		}))
+		.filter(({ members }) => members.length > 0);
+	return (
+		<>
+			<DiskSummary disks={disks} />
+			{groups.map(({ role, members }) => (
+				<Section key={role} title={t(`nas.disks.roles.${role}`)}>
+					<RowGroup>
+						{members.map((disk) => (
+							<DiskRow key={disk.id} disk={disk} />
+						))}
+					</RowGroup>
+				</Section>
+			))}
+		</>
+	);
+}
+
+export function DisksTab({ connection }: ConnectionProps) {
+	const disks = useResource(getDisksResource(connection.id));
+	const array = useResource(getArrayResource(connection.id));
+	return (
+		<ResourcePage state={disks}>
+			{({ items }) => (
+				<>
+					{array.data && <FaultNotices array={array.data} />}
+					<DiskGroups disks={items} />
+				</>
+			)}
+		</ResourcePage>
+	);
+}
