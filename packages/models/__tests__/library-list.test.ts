@@ -1,8 +1,10 @@
 import { describe, expect, it } from "vitest";
 import {
+	containsTarget,
 	createLetterIndex,
 	createLibraryKeys,
 	filterLibraryItems,
+	getEntryFileStatus,
 	getFileStatus,
 	getLibraryCompleteness,
 	type LibraryItem,
@@ -173,4 +175,30 @@ describe("resolveAddMediaChoices", () => {
 			resolveAddMediaChoices({ ...options, rootFolders: [] }, {}),
 		).toBeUndefined();
 	});
+});
+
+it.each([
+	[{ isMonitored: true, airsAt: 1 }, "missing"],
+	[{ isMonitored: true, airsAt: 3 }, "unreleased"],
+	[{ isMonitored: true }, "unreleased"],
+	[{ isMonitored: false, airsAt: 1 }, "unmonitored"],
+	[{ isMonitored: false, file: {} }, "downloaded"],
+	[{}, "missing"],
+])("gives the entry %j the status %s", (fields, expectedStatus) => {
+	const entry = { id: "1", number: 1, title: "Entry", ...fields };
+
+	expect(getEntryFileStatus(entry, createItem("Group"), 2)).toBe(
+		expectedStatus,
+	);
+});
+
+it.each([
+	[{ itemId: "1" }, true],
+	[{ itemId: "1", groupId: "2" }, true],
+	[{ itemId: "1", groupId: "1" }, false],
+	[{ itemId: "1", groupId: "2", entryId: "4" }, false],
+])("checks whether %j contains an episode", (target, expected) => {
+	const episode = { itemId: "1", groupId: "2", entryId: "3" };
+
+	expect(containsTarget(target, episode)).toBe(expected);
 });

@@ -1,7 +1,9 @@
+import { ServiceError } from "@palmrack/api";
 import type { ArtworkRef } from "@palmrack/models";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { memoize } from "es-toolkit";
 import pLimit from "p-limit";
+import { getIsOfflineAtom } from "../hooks/use-connections";
 import type { AppRuntime } from "../runtime/app-runtime";
 import { useRuntime } from "../runtime/runtime-context";
 
@@ -13,7 +15,7 @@ const getDownloadLimit = memoize((_connectionId: string) =>
 );
 
 async function loadArtworkUri(
-	{ dependencies, clients }: AppRuntime,
+	{ dependencies, clients, store }: AppRuntime,
 	connectionId: string,
 	path: string,
 	signal: AbortSignal,
@@ -23,6 +25,10 @@ async function loadArtworkUri(
 	const cachedUri = await dependencies.imageCache.getUri(cacheKey);
 	if (cachedUri) {
 		return cachedUri;
+	}
+	// Otherwise each poster that scrolls into view would probe the hosts. Recovery refetches it.
+	if (store.get(getIsOfflineAtom(connectionId))) {
+		throw new ServiceError("unreachable");
 	}
 	const image = await getDownloadLimit(connectionId)(() =>
 		clients.getClient(connectionId).getImage(path, { signal }),

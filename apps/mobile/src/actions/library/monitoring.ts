@@ -1,6 +1,6 @@
 import type { LibraryTarget, List } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
-import { MonitorIcon } from "../../primitives/icons";
+import { MonitoredIcon, UnmonitoredIcon } from "../../primitives/icons-library";
 import {
 	getMissingResource,
 	getUpcomingResource,
@@ -71,7 +71,7 @@ export function useToggleMonitoredAction(
 		connectionId,
 		key: ["monitor", JSON.stringify(target)],
 		label: t(isMonitored ? "library.unmonitor" : "library.monitor"),
-		icon: MonitorIcon,
+		icon: isMonitored ? UnmonitoredIcon : MonitoredIcon,
 		getOptimisticUpdates: () =>
 			getMonitoringUpdates(connectionId, target, !isMonitored),
 		mutate: ({ getCapability }) =>

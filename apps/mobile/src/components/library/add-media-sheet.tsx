@@ -21,9 +21,8 @@ import { SelectField } from "../form/select-field";
 import { SwitchField } from "../form/switch-field";
 import { Notice } from "../notice";
 import { ResourceView } from "../resource/resource-view";
-import { Row } from "../row";
+import { Sheet } from "../sheet/sheet";
 import { toProfileOptions } from "./labels";
-import { LibraryRowArtwork } from "./library-artwork";
 
 interface AddMediaSheetProps {
 	connectionId: string;
@@ -109,17 +108,10 @@ export function AddMediaSheet({ connectionId, result }: AddMediaSheetProps) {
 	const addOptions = useResource(getAddOptionsResource(connectionId));
 	const lastChoices = useAtomValue(getAddMediaChoicesAtom(connectionId));
 	return (
-		<VStack gap={1}>
-			<Row
-				title={result.title}
-				subtitle={joinFacts(result.year, result.disambiguation)}
-				leading={
-					<LibraryRowArtwork
-						connectionId={connectionId}
-						artwork={result.poster}
-					/>
-				}
-			/>
+		<Sheet
+			title={result.title}
+			subtitle={joinFacts(result.year, result.disambiguation)}
+		>
 			<ResourceView state={addOptions}>
 				{(options) => {
 					const defaultValues = resolveAddMediaChoices(options, lastChoices);
@@ -135,6 +127,6 @@ export function AddMediaSheet({ connectionId, result }: AddMediaSheetProps) {
 					);
 				}}
 			</ResourceView>
-		</VStack>
+		</Sheet>
 	);
 }

@@ -6,10 +6,10 @@ import { Icon, type IconGlyph } from "../../primitives/icon";
 import {
 	ClockIcon,
 	ErrorIcon,
-	HideIcon,
 	SuccessIcon,
 	WarningIcon,
 } from "../../primitives/icons";
+import { UnmonitoredIcon } from "../../primitives/icons-library";
 import { HStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import type { Tone } from "../../theme/colors";
@@ -22,7 +22,7 @@ export const fileStatusAppearances: Record<
 	partial: { icon: WarningIcon, tone: "warning" },
 	missing: { icon: ErrorIcon, tone: "error" },
 	unreleased: { icon: ClockIcon, tone: "secondary" },
-	unmonitored: { icon: HideIcon, tone: "secondary" },
+	unmonitored: { icon: UnmonitoredIcon, tone: "secondary" },
 };
 
 /** The status icon in the corner of a poster. */

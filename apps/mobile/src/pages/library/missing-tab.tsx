@@ -43,7 +43,8 @@ function MissingRow({ connectionId, entry, isQueued }: MissingRowProps) {
 	return (
 		<SubjectRow
 			connectionId={connectionId}
-			subject={subject}
+			// The release date below includes the year.
+			subject={releaseTime ? { ...subject, year: undefined } : subject}
 			onPress={manualSearchAction.run}
 		>
 			<HStack isWrapping>

@@ -46,24 +46,6 @@ function DiskRow({ disk }: { disk: LibraryDisk }) {
 	);
 }
 
-function DiskSection({ connection }: ConnectionProps) {
-	const { t } = useTranslation();
-	const disks = useResource(getLibraryDisksResource(connection.id));
-	return (
-		<Section title={t("library.diskSpace")}>
-			<ResourceView state={disks}>
-				{({ items }) => (
-					<RowGroup>
-						{items.map((disk) => (
-							<DiskRow key={disk.path} disk={disk} />
-						))}
-					</RowGroup>
-				)}
-			</ResourceView>
-		</Section>
-	);
-}
-
 function HistorySection({ connection }: ConnectionProps) {
 	const { t } = useTranslation();
 	const history = usePagedResource(getLibraryHistoryResource(connection.id));
@@ -101,17 +83,29 @@ function HistorySection({ connection }: ConnectionProps) {
 }
 
 export function MoreTab({ connection }: ConnectionProps) {
+	const { t } = useTranslation();
+	const disks = useResource(getLibraryDisksResource(connection.id));
 	const missing = usePagedResource(getMissingResource(connection.id));
 	return (
-		<ResourcePage state={missing}>
-			{({ totalCount }) => (
+		<ResourcePage state={disks}>
+			{({ items }) => (
 				<>
-					<MissingSummary
-						connectionId={connection.id}
-						missingCount={totalCount ?? 0}
-					/>
 					<HealthSection connectionId={connection.id} />
-					<DiskSection connection={connection} />
+					<ResourceView state={missing}>
+						{({ totalCount = 0 }) => (
+							<MissingSummary
+								connectionId={connection.id}
+								missingCount={totalCount}
+							/>
+						)}
+					</ResourceView>
+					<Section title={t("library.diskSpace")}>
+						<RowGroup>
+							{items.map((disk) => (
+								<DiskRow key={disk.path} disk={disk} />
+							))}
+						</RowGroup>
+					</Section>
 					<HistorySection connection={connection} />
 				</>
 			)}

@@ -6,6 +6,10 @@ import {
 	ActionButton,
 	ActionIconButton,
 } from "../../../components/action-button";
+import {
+	MonitoredIcon,
+	UnmonitoredIcon,
+} from "../../../primitives/icons-library";
 
 interface TargetProps {
 	connectionId: string;
@@ -14,6 +18,7 @@ interface TargetProps {
 	isMonitored: boolean;
 }
 
+/** Its icon shows the current state, and its label names the change. */
 export function MonitorButton({
 	connectionId,
 	target,
@@ -27,6 +32,7 @@ export function MonitorButton({
 			action={action}
 			label={`${action.label} ${title}`}
 			tone={isMonitored ? "accent" : "secondary"}
+			icon={isMonitored ? MonitoredIcon : UnmonitoredIcon}
 			isBold={isMonitored}
 			isFilled={isFilled}
 		/>
