@@ -36,6 +36,7 @@ it.each(subtitleMediaTypes)(
 		const { target, languages } = getFirstItem(
 			await subtitles.listMissing(mediaType),
 		);
+		await subtitles.listProviders();
 		await subtitles.listHistory(mediaType);
 		await subtitles.getTitleStatus(mediaType, { id: target.itemId });
 		await subtitles.downloadBestMatch(

@@ -6,8 +6,6 @@ export interface Indexer {
 	name: string;
 	protocol: DownloadProtocol;
 	privacy?: "public" | "semiPrivate" | "private";
-	/** From 1, the highest, to 50. */
-	priority?: number;
 	isEnabled: boolean;
 	/** Present while the manager skips the indexer after repeated failures. */
 	retryAt?: number;
@@ -29,15 +27,36 @@ export interface IndexerTestResult {
 	failure?: ServiceFailure;
 }
 
-/** One indexer's activity in a period. */
-export interface IndexerStats {
-	id: string;
-	name: string;
+interface IndexerCounts {
 	/** Searches and RSS polls. */
 	queryCount: number;
 	failedQueryCount: number;
 	grabCount: number;
+}
+
+/** One indexer's activity in a period. */
+export interface IndexerStats extends IndexerCounts {
+	id: string;
+	name: string;
 	averageResponseMs: number;
+}
+
+export function sumIndexerStats(stats: IndexerCounts[]): IndexerCounts {
+	const sumField = (field: keyof IndexerCounts) =>
+		stats.reduce((total, row) => total + row[field], 0);
+	return {
+		queryCount: sumField("queryCount"),
+		failedQueryCount: sumField("failedQueryCount"),
+		grabCount: sumField("grabCount"),
+	};
+}
+
+/** Returns the fraction of queries that failed, from 0 to 1. */
+export function getFailureRate({
+	queryCount,
+	failedQueryCount,
+}: IndexerCounts): number {
+	return queryCount === 0 ? 0 : failedQueryCount / queryCount;
 }
 
 export const releaseCategories = [

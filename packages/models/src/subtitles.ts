@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import type { ArtworkRef } from "./artwork";
 import type { Connection } from "./connection";
 import type { ServiceKind } from "./service-kind";
@@ -6,11 +7,12 @@ export const subtitleMediaTypes = ["series", "movie"] as const;
 export type SubtitleMediaType = (typeof subtitleMediaTypes)[number];
 
 /** Addresses a movie or an episode by the library manager's ids. */
-export interface SubtitleTarget {
-	mediaType: SubtitleMediaType;
-	itemId: string;
-	episodeId?: string;
-}
+export const subtitleTargetSchema = v.object({
+	mediaType: v.picklist(subtitleMediaTypes),
+	itemId: v.string(),
+	episodeId: v.optional(v.string()),
+});
+export type SubtitleTarget = v.InferOutput<typeof subtitleTargetSchema>;
 
 export interface SubtitleSubject {
 	target: SubtitleTarget;
@@ -44,11 +46,19 @@ export interface TitleSubtitleStatus {
 	missingFileCount: number;
 }
 
+export interface SubtitleProvider {
+	id: string;
+	name: string;
+	/** True while the manager skips the provider after an error or an exhausted quota. */
+	isThrottled: boolean;
+}
+
 /** A result of a manual search. */
 export interface SubtitleCandidate {
 	/** Valid for one hour. */
 	id: string;
-	provider: string;
+	providerId: string;
+	providerName: string;
 	language: SubtitleLanguage;
 	/** From 0 to 1. */
 	score?: number;
@@ -74,7 +84,7 @@ export interface SubtitleHistoryEvent extends SubtitleSubject {
 	id: string;
 	type: SubtitleEventType;
 	language?: SubtitleLanguage;
-	provider?: string;
+	providerName?: string;
 	/** From 0 to 1. */
 	score?: number;
 	/** Approximate: derived from a relative time such as "3 hours ago". */

@@ -68,6 +68,22 @@ export function createListRouter(state: BazarrState): Router {
 		);
 		response.json(paginate(rows.map(toHistoryRow), request));
 	});
+	router.get("/providers", (_request, response) => {
+		response.json({
+			data: [
+				...state.providers.map((name) => ({
+					name,
+					status: "Good",
+					retry: "-",
+				})),
+				...state.throttledProviders.map((name) => ({
+					name,
+					status: "TooManyRequests",
+					retry: "in 2 hours",
+				})),
+			],
+		});
+	});
 	router.get("/movies", (request, response) => {
 		const movies = listVideos("movies").filter(
 			({ id }) => id === Number(request.query["radarrid[]"]),

@@ -53,6 +53,7 @@ export interface BazarrState {
 		Pick<FakeHistoryRow, "language" | "provider" | "score">
 	>;
 	providers: string[];
+	throttledProviders: string[];
 	jobs: FakeJob[];
 	/** Number of `system/jobs` requests for which the jobs stay pending. */
 	pendingPollCount: number;
@@ -148,6 +149,7 @@ export function createBazarrState(): BazarrState {
 		history: createHistory(videos),
 		candidateCache: new Map(),
 		providers: [...PROVIDERS],
+		throttledProviders: ["gestdown"],
 		jobs: [],
 		pendingPollCount: 0,
 		isStatusBlocked: false,

@@ -1,3 +1,4 @@
+import { useIsFetching } from "@tanstack/react-query";
 import { useState } from "react";
 import { useRuntime } from "../runtime/runtime-context";
 import { getQueryKey, type Resource } from "./resource";
@@ -17,8 +18,12 @@ export function useSlowSearch<Data>(
 	const [isCancelled, setIsCancelled] = useState(false);
 	const state = useResource(resource, { isEnabled: !isCancelled });
 	const filters = { queryKey: getQueryKey(resource), exact: true };
+	// The previous results may have expired on the server, so a new search hides them.
+	const hasOutcome = useIsFetching(filters) === 0 && !isCancelled;
 	return {
 		...state,
+		data: hasOutcome ? state.data : undefined,
+		error: hasOutcome ? state.error : undefined,
 		isCancelled,
 		cancel() {
 			setIsCancelled(true);
@@ -27,7 +32,7 @@ export function useSlowSearch<Data>(
 		async refresh() {
 			setIsCancelled(false);
 			// Not awaited, because the search shows its own progress in place of the pull's spinner.
-			void queryClient.resetQueries(filters);
+			void state.refresh();
 		},
 	};
 }

@@ -58,7 +58,7 @@ describe("Bazarr manual download", () => {
 			expect(outcome).toBe("downloaded");
 			expect(fake.state.history[0]).toMatchObject({
 				action: 2,
-				provider: candidate.provider,
+				provider: candidate.providerId,
 				timestamp: "now",
 			});
 		},

@@ -43,6 +43,18 @@ describe("Bazarr system", () => {
 		},
 	);
 
+	it("marks the providers that are throttled", async () => {
+		const { fake, subtitles } = await startBazarr();
+		fake.state.providers = ["opensubtitlescom"];
+
+		const { items } = await subtitles.listProviders();
+
+		expect(items).toMatchObject([
+			{ name: "OpenSubtitles.com", isThrottled: false },
+			{ name: "Gestdown", isThrottled: true },
+		]);
+	});
+
 	it("names the object of a health issue", async () => {
 		const { fake, client } = await startBazarr();
 		fake.state.health = [{ object: "/movies", issue: "Not accessible" }];

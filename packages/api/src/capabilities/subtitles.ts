@@ -8,6 +8,7 @@ import type {
 	SubtitleJobOutcome,
 	SubtitleLanguage,
 	SubtitleMediaType,
+	SubtitleProvider,
 	SubtitleTarget,
 	TitleSubtitleStatus,
 } from "@palmrack/models";
@@ -34,6 +35,7 @@ export interface SubtitlesCapability {
 		item: SubtitleTitleQuery,
 		options?: ReadOptions,
 	): Promise<TitleSubtitleStatus>;
+	listProviders(options?: ReadOptions): Promise<List<SubtitleProvider>>;
 
 	/** Waits for the slowest provider. Best match first. */
 	searchCandidates(

@@ -54,12 +54,19 @@ function ChipsField<Output>({
 	);
 }
 
+function getResolution(option: string): number {
+	return Number(/(\d+)[pi]\b/.exec(option)?.[1] ?? 0);
+}
+
 /** A remembered `selection` can hold values that this search lacks, and they must stay removable. */
 function listOptions(
 	values: (string | undefined)[],
 	selection: string[],
 ): string[] {
-	return union(compact(values), selection).sort();
+	const options = union(compact(values), selection).sort();
+	return options.sort(
+		(left, right) => getResolution(right) - getResolution(left),
+	);
 }
 
 interface ReleaseFilterSheetProps {

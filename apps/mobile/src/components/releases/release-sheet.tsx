@@ -27,7 +27,7 @@ export function ReleaseSheet(grabOptions: GrabOptions) {
 		grabAction.run();
 	};
 	return (
-		<Sheet title={title}>
+		<Sheet title={t("releases.detailTitle")} subtitle={title}>
 			{isRejected && (
 				<Notice
 					tone="warning"

@@ -97,7 +97,7 @@ export function createDownloadMethods(
 				body: encodeForm({
 					...getTargetFields(target),
 					...getVariantFields(candidate.language),
-					provider: candidate.provider,
+					provider: candidate.providerId,
 					subtitle: candidate.id,
 					original_format: formatFlag(candidate.isOriginalFormat),
 				}),

@@ -10,12 +10,13 @@ import {
 	parseValue,
 	type ServiceResponse,
 } from "../../http/service-response";
-import { toHistoryEvent, toMissingSubtitles } from "./mappers";
+import { toHistoryEvent, toMissingSubtitles, toProviderName } from "./mappers";
 import { ROUTE_NAMES } from "./routes";
 import {
 	historyRowSchema,
 	listResponseSchema,
 	missingRowSchema,
+	providerRowSchema,
 	titleRowSchema,
 } from "./schemas";
 
@@ -66,7 +67,10 @@ function toTitleStatus(
 
 export function createListMethods(
 	http: HttpClient,
-): Pick<SubtitlesCapability, "listMissing" | "listHistory" | "getTitleStatus"> {
+): Pick<
+	SubtitlesCapability,
+	"listMissing" | "listHistory" | "getTitleStatus" | "listProviders"
+> {
 	return {
 		async listMissing(mediaType, start = 0, options = {}) {
 			const response = await http.read({
@@ -83,6 +87,18 @@ export function createListMethods(
 				...options,
 			});
 			return parsePage(response, start, historyRowSchema, toHistoryEvent);
+		},
+		async listProviders(options) {
+			const response = await http.read({ path: "/api/providers", ...options });
+			return parseRows(
+				response.parse(listResponseSchema).data,
+				providerRowSchema,
+				({ name, status }) => ({
+					id: name,
+					name: toProviderName(name),
+					isThrottled: status !== "Good",
+				}),
+			);
 		},
 		async getTitleStatus(mediaType, item, options) {
 			const names = ROUTE_NAMES[mediaType];

@@ -6,6 +6,7 @@ import type {
 	SubtitleLanguage,
 	SubtitleSubject,
 } from "@palmrack/models";
+import { capitalize } from "es-toolkit";
 import type * as v from "valibot";
 import { parseRows } from "../../http/service-response";
 import { getPosterPath } from "../servarr/library/poster";
@@ -30,6 +31,19 @@ const EVENT_TYPES: SubtitleEventType[] = [
 	"translated",
 	"extracted",
 ];
+
+const PROVIDER_NAMES: Record<string, string> = {
+	embeddedsubtitles: "Embedded subtitles",
+	opensubtitles: "OpenSubtitles.org",
+	opensubtitlescom: "OpenSubtitles.com",
+	subdl: "SubDL",
+	whisperai: "Whisper",
+};
+
+/** The API has only the providers' lower-case ids. */
+export function toProviderName(providerId: string): string {
+	return PROVIDER_NAMES[providerId] ?? capitalize(providerId);
+}
 
 /** Bazarr's own `poster` needs a web login, so the path is Sonarr's or Radarr's. */
 function toSubject(row: v.InferOutput<typeof subjectSchema>): SubtitleSubject {
@@ -92,7 +106,7 @@ export function toHistoryEvent(
 		id: String(index),
 		type: EVENT_TYPES[row.action ?? -1] ?? "other",
 		language: row.language && toLanguage(row.language),
-		provider: row.provider,
+		providerName: row.provider && toProviderName(row.provider),
 		score: row.score && row.score / 100,
 		occurredAt: parseRelativeTime(row.timestamp ?? "", Date.now()),
 	};
@@ -105,7 +119,8 @@ export function toCandidate(
 ): SubtitleCandidate {
 	return {
 		id: row.subtitle,
-		provider: row.provider,
+		providerId: row.provider,
+		providerName: toProviderName(row.provider),
 		language: toLanguage({
 			code2: row.language,
 			name: languages.find(({ code }) => code === row.language)?.name,

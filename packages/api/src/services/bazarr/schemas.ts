@@ -20,6 +20,12 @@ export const healthRowSchema = v.object({
 	issue: v.string(),
 });
 
+/** `status` is "Good", or the name of the exception that throttled the provider. */
+export const providerRowSchema = v.object({
+	name: v.string(),
+	status: v.fallback(v.string(), "Good"),
+});
+
 export const languageSchema = v.object({
 	code2: v.string(),
 	name: lenient(v.string()),

@@ -57,7 +57,6 @@ async function listIndexers(
 			name: row.name,
 			protocol: toDownloadProtocol(row.protocol),
 			privacy: row.privacy,
-			priority: row.priority,
 			isEnabled: row.enable,
 			retryAt: statusesByIndexerId.get(row.id)?.disabledTill,
 			firstFailedAt: statusesByIndexerId.get(row.id)?.initialFailure,

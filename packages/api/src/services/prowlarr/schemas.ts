@@ -16,7 +16,6 @@ export const indexerSchema = v.object({
 	enable: flagSchema,
 	protocol: lenient(v.string()),
 	privacy: lenient(v.picklist(["public", "semiPrivate", "private"])),
-	priority: lenient(v.number()),
 });
 
 export const indexerStatusSchema = v.object({
