@@ -1,7 +1,8 @@
 import { ServiceError } from "@palmrack/api";
 import type { CollectionLibrary, Stream } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
-import { RefreshIcon, StopIcon } from "../primitives/icons";
+import { RefreshIcon } from "../primitives/icons";
+import { StopStreamIcon } from "../primitives/icons-media";
 import { showErrorToast } from "../primitives/toast";
 import {
 	getCollectionLibrariesResource,
@@ -21,7 +22,7 @@ export function useStopStreamAction(
 		connectionId,
 		key: ["stopStream", stream.id],
 		label: t("media.streams.stop"),
-		icon: StopIcon,
+		icon: StopStreamIcon,
 		isDestructive: true,
 		getConfirmation: () => ({
 			title: t("media.streams.confirmTitle", {

@@ -72,8 +72,6 @@ export function StreamRow({
 							action={stopAction}
 							label={t("media.streams.stopTitle", { title })}
 							tone="secondary"
-							isFilled
-							isBold
 						/>
 					)}
 				</HStack>

@@ -19,6 +19,30 @@ import { getPlaybackHistoryResource } from "../../queries/media";
 import { usePagedResource } from "../../queries/use-paged-resource";
 import { spacing } from "../../theme/tokens";
 
+function PlayFacts({ record }: { record: PlaybackRecord }) {
+	const { t } = useTranslation();
+	const { playedAt, playSeconds, playMethod } = record;
+	return (
+		<VStack accessible align="flex-end" gap={0.5}>
+			{playedAt !== undefined && (
+				<Text variant="label" isNumeric>
+					{formatClockTime(playedAt)}
+				</Text>
+			)}
+			{playSeconds !== undefined && (
+				<Text tone="secondary" isNumeric>
+					{formatDuration(playSeconds)}
+				</Text>
+			)}
+			{playMethod && (
+				<Text variant="caption" tone="secondary">
+					{t(`media.playMethods.${playMethod}`)}
+				</Text>
+			)}
+		</VStack>
+	);
+}
+
 interface HistoryRowProps {
 	connectionId: string;
 	record: PlaybackRecord;
@@ -27,8 +51,7 @@ interface HistoryRowProps {
 }
 
 function HistoryRow({ connectionId, record, previousRecord }: HistoryRowProps) {
-	const { t } = useTranslation();
-	const { playedAt, playSeconds, playMethod } = record;
+	const { playedAt } = record;
 	const startsDay =
 		playedAt !== undefined &&
 		!isSameDay(playedAt, previousRecord?.playedAt ?? 0);
@@ -52,27 +75,10 @@ function HistoryRow({ connectionId, record, previousRecord }: HistoryRowProps) {
 						width={ROW_ARTWORK_WIDTH}
 					/>
 				}
-				trailing={
-					<VStack accessible align="flex-end" gap={0.5}>
-						{playedAt !== undefined && (
-							<Text variant="label" isNumeric>
-								{formatClockTime(playedAt)}
-							</Text>
-						)}
-						{playSeconds !== undefined && (
-							<Text variant="caption" tone="secondary" isNumeric>
-								{formatDuration(playSeconds)}
-							</Text>
-						)}
-					</VStack>
-				}
+				trailing={<PlayFacts record={record} />}
 			>
 				<Text variant="caption" tone="secondary">
-					{joinFacts(
-						record.userName,
-						record.playerName,
-						playMethod && t(`media.playMethods.${playMethod}`),
-					)}
+					{joinFacts(record.userName, record.playerName)}
 				</Text>
 			</Row>
 		</>

@@ -1,0 +1,1 @@
+export { default as StopStreamIcon } from "iconsax-react-nativejs/dist/esm/StopCircle";
