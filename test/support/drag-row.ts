@@ -25,6 +25,7 @@ export async function dragRow(
 	listTestId: string,
 	fromIndex: number,
 	toIndex: number,
+	onBeforeDrop?: () => Promise<void>,
 ) {
 	const handles = await screen.findAllByRole("button", { name: /^Reorder / });
 	await fireEvent(
@@ -50,5 +51,6 @@ export async function dragRow(
 			drag.update({ y: startY + translationY, translationY }),
 		);
 	}
+	await onBeforeDrop?.();
 	await runFrame(() => drag.end());
 }
