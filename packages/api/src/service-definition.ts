@@ -50,7 +50,7 @@ export interface HttpServiceDefinition extends BaseServiceDefinition {
 	/** Path of the service's own web interface below the base URL. The default is "/". */
 	webAppPath?: string;
 	createAuthenticator: AuthenticatorFactory;
-	/** Returns whether this kind answers. `send` adds no credential and maps no response to an error. */
+	/** Returns whether this kind answers. `send` adds no credential, and maps only a 429 or 5xx to an error. */
 	checkIdentity(send: SendRequest): Promise<boolean>;
 	/** The probe. It fails with `authentication` for a wrong credential, and has 4 s in total. */
 	getStatus(http: HttpClient): Promise<ServiceStatus>;

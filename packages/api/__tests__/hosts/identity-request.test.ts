@@ -71,6 +71,16 @@ describe("the identity request", () => {
 		});
 	});
 
+	it.each([429, 502])("reports a %i by its status", async (status) => {
+		const { selector, routes } = createCellularClient();
+		routes[PRIMARY_URL] = respondWith(status);
+
+		await expect(selector.selectHost()).rejects.toMatchObject({
+			code: "http",
+			status,
+		});
+	});
+
 	it("does not let an unrelated device hide the failure of the first choice", async () => {
 		const { selector, routes } = createCellularClient({
 			fallbackUrl: FALLBACK_URL,

@@ -35,6 +35,8 @@ function mayHaveExecuted(error: ServiceError): boolean {
 	return (
 		error.code === "unreachable" ||
 		error.code === "timeout" ||
+		error.code === "responseTooLarge" ||
+		(error.code === "unexpectedResponse" && error.reason !== "signInPage") ||
 		error.status === 303 ||
 		(isGatewayError(error) && error.status !== 503)
 	);
@@ -75,10 +77,12 @@ export class ConnectionHttpClient implements HttpClient {
 		try {
 			return await this.sendToHost(host, request);
 		} catch (error) {
-			if (!isHostFailure(error)) {
+			if (!(error instanceof ServiceError)) {
 				throw error;
 			}
-			this.selector.selectHostInBackground();
+			if (isHostFailure(error)) {
+				this.selector.selectHostInBackground();
+			}
 			throw new ServiceError(error.code, {
 				...error.toFailure(),
 				isResultUnknown: mayHaveExecuted(error),

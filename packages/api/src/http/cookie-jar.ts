@@ -30,6 +30,10 @@ export class CookieJar {
 		}
 	}
 
+	listValues(): string[] {
+		return [...this.valuesByName.values()];
+	}
+
 	/** Returns the `Cookie` header value: `customCookie`, then the stored cookies. */
 	getHeader(customCookie?: string): string {
 		const pairs = [...this.valuesByName].map(

@@ -78,6 +78,7 @@ export class HostChannel {
 			signal,
 			onHeaders,
 			webSocket,
+			sessionToken = "",
 		}: ChannelRequest,
 		cookieJar: CookieJar,
 	): Promise<ServiceResponse> {
@@ -108,7 +109,11 @@ export class HostChannel {
 					? await this.upgradeRequest(transportRequest, response, webSocket)
 					: response;
 				return createServiceResponse(finalResponse, (text) =>
-					redactSecrets(this.config, text),
+					redactSecrets(
+						this.config,
+						[sessionToken, ...cookieJar.listValues()],
+						text,
+					),
 				);
 			}
 			const target = resolveRedirect(url, response.headers.location);

@@ -69,9 +69,10 @@ export function createHostConfig(
 	};
 }
 
-/** Removes the host name and every secret in `config` from `text`, which a server may have echoed. */
+/** Removes the host name, every secret in `config` and `sessionSecrets` from `text`, which a server may have echoed. */
 export function redactSecrets(
 	{ baseUrl, credentials, headers }: HostConfig,
+	sessionSecrets: string[],
 	text: string,
 ): string {
 	const secret = getSecret(credentials);
@@ -83,6 +84,7 @@ export function redactSecrets(
 	return (
 		[
 			...headerValues.map((value) => value.replace(/^(Basic|Bearer) /i, "")),
+			...sessionSecrets,
 			secret,
 			encodeComponent(secret),
 			host,

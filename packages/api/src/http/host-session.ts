@@ -8,7 +8,7 @@ import { ServiceError } from "../service-error";
 import type { Authenticator } from "./authenticator";
 import { type ChannelRequest, HostChannel } from "./host-channel";
 import { type ClientConnection, createHostConfig } from "./host-config";
-import { mapCommonError } from "./response-error";
+import { mapCommonError, readErrorMessage } from "./response-error";
 import {
 	DEFAULT_TIMEOUT_MS,
 	type SendRequest,
@@ -69,7 +69,7 @@ export class HostSession {
 		this.channel.resetBaseUrl();
 		try {
 			return await this.definition.checkIdentity((request) =>
-				this.channel.sendAnonymously({ ...request, signal }),
+				this.sendIdentityRequest({ ...request, signal }),
 			);
 		} catch (error) {
 			// A captive portal or an authenticating proxy redirects to its own host.
@@ -115,6 +115,17 @@ export class HostSession {
 				return response;
 			},
 		);
+	}
+
+	/** Throws `http` for a 429 or 5xx, which a proxy also sends while the right service is down. */
+	private async sendIdentityRequest(
+		request: ChannelRequest,
+	): Promise<ServiceResponse> {
+		const response = await this.channel.sendAnonymously(request);
+		if (response.status === 429 || response.status >= 500) {
+			throw response.toError("http", { detail: readErrorMessage(response) });
+		}
+		return response;
 	}
 
 	private async sendInSession(

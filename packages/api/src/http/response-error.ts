@@ -17,6 +17,15 @@ function isHtmlPage(response: ServiceResponse): boolean {
 	);
 }
 
+function isMalformedJson(response: ServiceResponse): boolean {
+	// A command's plain "OK" can be labelled as JSON, so only an object or array counts.
+	return (
+		response.headers["content-type"]?.includes("json") === true &&
+		/^\s*[[{]/.test(response.getText()) &&
+		response.getJson() === undefined
+	);
+}
+
 function readJsonMessage(json: unknown): string | undefined {
 	if (typeof json === "string") {
 		return json;
@@ -51,7 +60,10 @@ export function mapCommonError(
 	if (response.status < 200 || response.status >= 300) {
 		return response.toError("http", { detail: readErrorMessage(response) });
 	}
-	return isHtmlPage(response)
-		? response.toError("unexpectedResponse", { reason: "signInPage" })
+	if (isHtmlPage(response)) {
+		return response.toError("unexpectedResponse", { reason: "signInPage" });
+	}
+	return isMalformedJson(response)
+		? response.toError("unexpectedResponse")
 		: undefined;
 }

@@ -18,6 +18,8 @@ export interface ServiceRequest extends ReadOptions {
 	query?: Query;
 	headers?: Record<string, string>;
 	body?: RequestBody;
+	/** The token from a login that an authenticator has added. It is removed from error details. */
+	sessionToken?: string;
 	timeoutMs?: number;
 	/** Statuses that the caller handles itself, so they are not mapped to errors. */
 	acceptedStatuses?: number[];
