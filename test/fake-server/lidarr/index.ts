@@ -3,8 +3,8 @@ import type { FakeLogin, FakeService } from "../fake-service";
 import { createLibraryFake } from "../servarr/library";
 import type { FakeDialect } from "../servarr/library/dialect";
 import {
+	addItem,
 	type FakeItem,
-	getNextId,
 	type LibraryState,
 	listLocations,
 	matchesId,
@@ -92,9 +92,7 @@ export function addArtist(
 	state: LibraryState,
 	artist: CatalogArtist,
 ): FakeItem {
-	const item = createArtist(artist, getNextId(state.items));
-	state.items.push(item);
-	return item;
+	return addItem(state, (id) => createArtist(artist, id));
 }
 
 export function createLidarrFake(login: FakeLogin): FakeService<LibraryState> {

@@ -11,8 +11,8 @@ import { createLibraryFake } from "../servarr/library";
 import type { FakeDialect } from "../servarr/library/dialect";
 import { isInCalendarRange, toPage } from "../servarr/library/resources";
 import {
+	addItem,
 	type FakeItem,
-	getNextId,
 	isMonitored,
 	type LibraryState,
 	listLocations,
@@ -102,9 +102,7 @@ function getCatalogMovie(index: number): CatalogMovie {
 
 /** Adds `movie` without a file, as an approved request does. */
 export function addMovie(state: LibraryState, movie: CatalogMovie): FakeItem {
-	const item = createMovie(movie, getNextId(state.items));
-	state.items.push(item);
-	return item;
+	return addItem(state, (id) => createMovie(movie, id));
 }
 
 /** `movieCount` must be at least the catalog's size. */

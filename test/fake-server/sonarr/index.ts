@@ -8,8 +8,8 @@ import type { FakeLogin, FakeService } from "../fake-service";
 import { createLibraryFake } from "../servarr/library";
 import type { FakeDialect } from "../servarr/library/dialect";
 import {
+	addItem,
 	type FakeItem,
-	getNextId,
 	type LibraryState,
 	listLocations,
 	matchesId,
@@ -90,9 +90,7 @@ export function addSeries(
 	state: LibraryState,
 	series: CatalogSeries,
 ): FakeItem {
-	const item = createSeries(series, getNextId(state.items));
-	state.items.push(item);
-	return item;
+	return addItem(state, (id) => createSeries(series, id));
 }
 
 export function createSonarrFake(login: FakeLogin): FakeService<LibraryState> {

@@ -123,6 +123,15 @@ export function getNextId(rows: { id: number }[]): number {
 	return rows.reduce((maxId, { id }) => Math.max(maxId, id), 0) + 1;
 }
 
+export function addItem(
+	state: LibraryState,
+	createItem: (id: number) => FakeItem,
+): FakeItem {
+	const item = createItem(getNextId(state.items));
+	state.items.push(item);
+	return item;
+}
+
 export function isReleased(entry: FakeEntry): boolean {
 	return entry.releaseAt <= Date.now();
 }

@@ -13,7 +13,7 @@ import {
 import { showSuccessToast } from "../../primitives/toast";
 import {
 	getImportCandidatesResource,
-	getLibraryHistoryResource,
+	getLibraryHistoryRef,
 	getLibraryQueueResource,
 	getMissingResource,
 } from "../../queries/library/activity";
@@ -51,6 +51,7 @@ function getRemovalOptions(
 		connectionId,
 		key: ["remove-queue-item", item.id],
 		isDestructive: true,
+		invalidates: [getLibraryHistoryRef(connectionId)],
 		getOptimisticUpdates: () => [
 			createOptimisticUpdate(
 				getLibraryQueueResource(connectionId),
@@ -157,7 +158,7 @@ export function useImportFilesAction(
 		invalidates: [
 			getLibraryQueueResource(connectionId),
 			getMissingResource(connectionId),
-			getLibraryHistoryResource(connectionId),
+			getLibraryHistoryRef(connectionId),
 			getImportCandidatesResource(connectionId, downloadId),
 		],
 		onSuccess,

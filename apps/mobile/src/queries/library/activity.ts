@@ -9,7 +9,7 @@ import type {
 } from "@palmrack/models";
 import { addDays } from "date-fns/addDays";
 import { startOfToday } from "date-fns/startOfToday";
-import type { Resource } from "../resource";
+import type { Resource, ResourceRef } from "../resource";
 import type { PagedResource } from "../use-paged-resource";
 
 export const UPCOMING_DAY_COUNT = 60;
@@ -73,6 +73,11 @@ export function getMissingResource(
 	};
 }
 
+/** The prefix of the whole history and of each item's. */
+export function getLibraryHistoryRef(connectionId: string): ResourceRef {
+	return { connectionId, key: ["library", "history"] };
+}
+
 /** With `itemId`, the history of that item only. */
 export function getLibraryHistoryResource(
 	connectionId: string,
@@ -80,8 +85,8 @@ export function getLibraryHistoryResource(
 ): PagedResource<LibraryHistoryEvent> {
 	return {
 		connectionId,
-		key: ["library", "history", itemId ?? "all"],
-		refresh: "standard",
+		key: [...getLibraryHistoryRef(connectionId).key, itemId ?? "all"],
+		refresh: "slow",
 		hasSnapshot: itemId === undefined,
 		fetchPage: ({ getCapability, signal }, cursor) =>
 			getCapability("library").listHistory({ cursor, itemId }, { signal }),

@@ -1,6 +1,6 @@
 import type { LibraryTarget } from "@palmrack/models";
 import type { ReleaseSource } from "../releases";
-import { getLibraryHistoryResource, getLibraryQueueResource } from "./activity";
+import { getLibraryHistoryRef, getLibraryQueueResource } from "./activity";
 
 export function getLibraryReleaseSource(
 	connectionId: string,
@@ -15,7 +15,7 @@ export function getLibraryReleaseSource(
 			getCapability("library").grabRelease(releaseId, target),
 		invalidates: [
 			getLibraryQueueResource(connectionId),
-			getLibraryHistoryResource(connectionId),
+			getLibraryHistoryRef(connectionId),
 		],
 	};
 }

@@ -1,12 +1,15 @@
 import {
-	type CalendarEvent,
 	getFileStatus,
 	type ImportMatch,
 	type LookupResult,
-	type MissingEntry,
 } from "@palmrack/models";
 import * as v from "valibot";
 import { lenient } from "../../http/service-response";
+import {
+	type DatedRow,
+	toCalendarEvents,
+	toMissingEntry,
+} from "../servarr/library/dated-rows";
 import {
 	countSchema,
 	flagSchema,
@@ -22,11 +25,6 @@ import {
 	toItem,
 	toSubject,
 } from "./rows";
-
-const albumWithArtistSchema = v.object({
-	...albumRowSchema.entries,
-	artist: artistRowSchema,
-});
 
 export const trackRowSchema = v.object({
 	id: idSchema,
@@ -63,37 +61,28 @@ export const lookupResultSchema = v.pipe(
 	),
 );
 
-export const calendarEventsSchema = v.pipe(
-	albumWithArtistSchema,
-	v.transform((row): CalendarEvent[] =>
-		row.releaseDate === undefined
-			? []
-			: [
-					{
-						id: row.id,
-						subject: toSubject(row.artist, row),
-						releaseType: "album",
-						releaseAt: row.releaseDate,
-						isAllDay: true,
-						hasFile: getFileStatus(toFileCounts(row)) === "downloaded",
-					},
-				],
+const datedAlbumSchema = v.pipe(
+	v.object({ ...albumRowSchema.entries, artist: artistRowSchema }),
+	v.transform(
+		(row): DatedRow => ({
+			id: row.id,
+			subject: toSubject(row.artist, row),
+			releaseType: "album",
+			releaseAt: row.releaseDate,
+			isAllDay: true,
+			hasFile: getFileStatus(toFileCounts(row)) === "downloaded",
+		}),
 	),
 );
 
+export const calendarEventsSchema = v.pipe(
+	datedAlbumSchema,
+	v.transform(toCalendarEvents),
+);
+
 export const missingEntrySchema = v.pipe(
-	albumWithArtistSchema,
-	v.transform(
-		(row): MissingEntry => ({
-			id: row.id,
-			subject: toSubject(row.artist, row),
-			releaseTime:
-				row.releaseDate === undefined
-					? undefined
-					: { releaseAt: row.releaseDate, isAllDay: true },
-			isReleased: true,
-		}),
-	),
+	datedAlbumSchema,
+	v.transform((row) => toMissingEntry(row)),
 );
 
 export const subjectSchema = v.pipe(

@@ -1,38 +1,37 @@
-import {
-	type CalendarEvent,
-	createLibraryKeys,
-	type ImportMatch,
-	type LibraryItem,
-	type LibraryItemDetail,
-	type LibrarySubject,
-	type LookupResult,
-	type MissingEntry,
+import type {
+	CalendarEvent,
+	ImportMatch,
+	LibraryItem,
+	LibraryItemDetail,
+	LibrarySubject,
+	MissingEntry,
 } from "@palmrack/models";
 import * as v from "valibot";
-import { lenient } from "../../http/service-response";
+import {
+	toCalendarEvents,
+	toMissingEntry,
+} from "../servarr/library/dated-rows";
 import {
 	flagSchema,
 	idSchema,
 	optionalFile,
-	optionalRemoteUrl,
-	optionalText,
 	optionalTimestamp,
 	positiveNumber,
-	textListSchema,
 } from "../servarr/library/fields";
 import { getPosterPath } from "../servarr/library/poster";
+import {
+	createVideoLookupSchema,
+	toVideoDetailFields,
+	toVideoFields,
+	videoDetailSchema,
+	videoRowSchema,
+} from "../servarr/library/video-rows";
 
 const movieRowSchema = v.object({
-	id: idSchema,
-	title: v.string(),
-	sortTitle: optionalText,
-	year: positiveNumber,
-	tmdbId: positiveNumber,
-	monitored: flagSchema,
+	...videoRowSchema.entries,
 	hasFile: flagSchema,
 	isAvailable: flagSchema,
 	sizeOnDisk: positiveNumber,
-	added: optionalTimestamp,
 });
 type MovieRow = v.InferOutput<typeof movieRowSchema>;
 
@@ -45,17 +44,11 @@ const datedMovieSchema = v.object({
 
 function toItem(row: MovieRow): LibraryItem {
 	return {
-		id: row.id,
-		title: row.title,
-		...createLibraryKeys(row.title, row.sortTitle),
+		...toVideoFields(row),
 		isMonitored: row.monitored,
 		fileCount: row.hasFile ? 1 : 0,
 		expectedCount: row.hasFile || row.isAvailable ? 1 : 0,
 		sizeBytes: row.sizeOnDisk,
-		year: row.year,
-		tmdbId: row.tmdbId,
-		poster: getPosterPath(row.id),
-		addedAt: row.added,
 	};
 }
 
@@ -69,7 +62,7 @@ function toSubject({ id, title, year, tmdbId }: MovieRow): LibrarySubject {
 	};
 }
 
-function toCalendarEvents(
+function listReleaseEvents(
 	row: v.InferOutput<typeof datedMovieSchema>,
 ): CalendarEvent[] {
 	const releases = [
@@ -77,19 +70,14 @@ function toCalendarEvents(
 		{ releaseType: "digital", releaseAt: row.digitalRelease },
 		{ releaseType: "physical", releaseAt: row.physicalRelease },
 	] as const;
-	return releases.flatMap(({ releaseType, releaseAt }) =>
-		releaseAt === undefined
-			? []
-			: [
-					{
-						id: `${row.id}:${releaseType}`,
-						subject: toSubject(row),
-						releaseType,
-						releaseAt,
-						isAllDay: true,
-						hasFile: row.hasFile,
-					},
-				],
+	return releases.flatMap((release) =>
+		toCalendarEvents({
+			...release,
+			id: `${row.id}:${release.releaseType}`,
+			subject: toSubject(row),
+			isAllDay: true,
+			hasFile: row.hasFile,
+		}),
 	);
 }
 
@@ -98,70 +86,39 @@ export const itemSchema = v.pipe(movieRowSchema, v.transform(toItem));
 export const itemDetailSchema = v.pipe(
 	v.object({
 		...movieRowSchema.entries,
-		overview: optionalText,
-		genres: textListSchema,
-		runtime: positiveNumber,
-		studio: optionalText,
-		qualityProfileId: lenient(idSchema),
-		path: optionalText,
+		...videoDetailSchema.entries,
 		movieFile: optionalFile,
 	}),
 	v.transform(
 		(row): LibraryItemDetail => ({
 			...toItem(row),
-			overview: row.overview,
-			genres: row.genres,
-			runtimeMinutes: row.runtime,
-			producer: row.studio,
-			qualityProfileId: row.qualityProfileId,
-			path: row.path,
+			...toVideoDetailFields(row),
 			file: row.movieFile,
 			groups: [],
 		}),
 	),
 );
 
-export const lookupResultSchema = v.pipe(
-	v.object({
-		...movieRowSchema.entries,
-		id: positiveNumber,
-		tmdbId: v.number(),
-		studio: optionalText,
-		overview: optionalText,
-		remotePoster: optionalRemoteUrl,
-	}),
-	v.transform(
-		(row): LookupResult => ({
-			id: String(row.tmdbId),
-			libraryItemId: row.id?.toString(),
-			title: row.title,
-			year: row.year,
-			tmdbId: row.tmdbId,
-			disambiguation: row.studio,
-			overview: row.overview,
-			poster: row.remotePoster,
-		}),
-	),
-);
+export const lookupResultSchema = createVideoLookupSchema("tmdbId");
 
 export const calendarEventsSchema = v.pipe(
 	datedMovieSchema,
-	v.transform(toCalendarEvents),
+	v.transform(listReleaseEvents),
 );
 
 export const missingEntrySchema = v.pipe(
 	datedMovieSchema,
-	v.transform((row): MissingEntry => {
-		const releaseAt =
-			row.digitalRelease ?? row.physicalRelease ?? row.inCinemas;
-		return {
-			id: row.id,
-			subject: toSubject(row),
-			releaseTime:
-				releaseAt === undefined ? undefined : { releaseAt, isAllDay: true },
+	v.transform(
+		(row): MissingEntry => ({
+			...toMissingEntry({
+				id: row.id,
+				subject: toSubject(row),
+				releaseAt: row.digitalRelease ?? row.physicalRelease ?? row.inCinemas,
+				isAllDay: true,
+			}),
 			isReleased: row.isAvailable,
-		};
-	}),
+		}),
+	),
 );
 
 export const subjectSchema = v.pipe(

@@ -1,30 +1,35 @@
-import {
-	type CalendarEvent,
-	createLibraryKeys,
-	type ImportMatch,
-	type LibraryEntry,
-	type LibraryGroup,
-	type LibraryItem,
-	type LibraryItemDetail,
-	type LibrarySubject,
-	type LookupResult,
-	type MissingEntry,
+import type {
+	ImportMatch,
+	LibraryEntry,
+	LibraryGroup,
+	LibraryItem,
+	LibraryItemDetail,
+	LibrarySubject,
 } from "@palmrack/models";
 import { orderBy } from "es-toolkit";
 import * as v from "valibot";
 import { lenient } from "../../http/service-response";
 import {
+	type DatedRow,
+	toCalendarEvents,
+	toMissingEntry,
+} from "../servarr/library/dated-rows";
+import {
 	countSchema,
 	flagSchema,
 	idSchema,
 	optionalFile,
-	optionalRemoteUrl,
-	optionalText,
 	optionalTimestamp,
 	positiveNumber,
-	textListSchema,
 } from "../servarr/library/fields";
 import { getPosterPath } from "../servarr/library/poster";
+import {
+	createVideoLookupSchema,
+	toVideoDetailFields,
+	toVideoFields,
+	videoDetailSchema,
+	videoRowSchema,
+} from "../servarr/library/video-rows";
 
 const statisticsSchema = lenient(
 	v.object({
@@ -35,14 +40,7 @@ const statisticsSchema = lenient(
 );
 
 const seriesRowSchema = v.object({
-	id: idSchema,
-	title: v.string(),
-	sortTitle: optionalText,
-	year: positiveNumber,
-	tvdbId: positiveNumber,
-	tmdbId: positiveNumber,
-	monitored: flagSchema,
-	added: optionalTimestamp,
+	...videoRowSchema.entries,
 	statistics: statisticsSchema,
 });
 type SeriesRow = v.InferOutput<typeof seriesRowSchema>;
@@ -66,11 +64,6 @@ const episodeRowSchema = v.object({
 });
 type EpisodeRow = v.InferOutput<typeof episodeRowSchema>;
 
-const episodeWithSeriesSchema = v.object({
-	...episodeRowSchema.entries,
-	series: seriesRowSchema,
-});
-
 function toFileCounts({
 	monitored,
 	statistics,
@@ -84,17 +77,7 @@ function toFileCounts({
 }
 
 function toItem(row: SeriesRow): LibraryItem {
-	return {
-		id: row.id,
-		title: row.title,
-		...createLibraryKeys(row.title, row.sortTitle),
-		...toFileCounts(row),
-		year: row.year,
-		tvdbId: row.tvdbId,
-		tmdbId: row.tmdbId,
-		poster: getPosterPath(row.id),
-		addedAt: row.added,
-	};
+	return { ...toVideoFields(row), ...toFileCounts(row) };
 }
 
 function toGroup(row: v.InferOutput<typeof seasonRowSchema>): LibraryGroup {
@@ -138,23 +121,13 @@ export const itemSchema = v.pipe(seriesRowSchema, v.transform(toItem));
 export const itemDetailSchema = v.pipe(
 	v.object({
 		...seriesRowSchema.entries,
-		overview: optionalText,
-		genres: textListSchema,
-		runtime: positiveNumber,
-		network: optionalText,
-		qualityProfileId: lenient(idSchema),
-		path: optionalText,
+		...videoDetailSchema.entries,
 		seasons: lenient(v.array(seasonRowSchema)),
 	}),
 	v.transform(
 		(row): LibraryItemDetail => ({
 			...toItem(row),
-			overview: row.overview,
-			genres: row.genres,
-			runtimeMinutes: row.runtime,
-			producer: row.network,
-			qualityProfileId: row.qualityProfileId,
-			path: row.path,
+			...toVideoDetailFields(row),
 			groups: orderBy(row.seasons ?? [], ["seasonNumber"], ["desc"]).map(
 				toGroup,
 			),
@@ -164,61 +137,30 @@ export const itemDetailSchema = v.pipe(
 
 export const entrySchema = v.pipe(episodeRowSchema, v.transform(toEntry));
 
-export const lookupResultSchema = v.pipe(
-	v.object({
-		...seriesRowSchema.entries,
-		id: positiveNumber,
-		tvdbId: v.number(),
-		network: optionalText,
-		overview: optionalText,
-		remotePoster: optionalRemoteUrl,
-	}),
+export const lookupResultSchema = createVideoLookupSchema("tvdbId");
+
+const datedEpisodeSchema = v.pipe(
+	v.object({ ...episodeRowSchema.entries, series: seriesRowSchema }),
 	v.transform(
-		(row): LookupResult => ({
-			id: String(row.tvdbId),
-			libraryItemId: row.id?.toString(),
-			title: row.title,
-			year: row.year,
-			tvdbId: row.tvdbId,
-			tmdbId: row.tmdbId,
-			disambiguation: row.network,
-			overview: row.overview,
-			poster: row.remotePoster,
+		(row): DatedRow => ({
+			id: row.id,
+			subject: toSubject(row.series, row),
+			releaseType: "episode",
+			releaseAt: row.airDateUtc,
+			isAllDay: false,
+			hasFile: row.hasFile,
 		}),
 	),
 );
 
 export const calendarEventsSchema = v.pipe(
-	episodeWithSeriesSchema,
-	v.transform((row): CalendarEvent[] =>
-		row.airDateUtc === undefined
-			? []
-			: [
-					{
-						id: row.id,
-						subject: toSubject(row.series, row),
-						releaseType: "episode",
-						releaseAt: row.airDateUtc,
-						isAllDay: false,
-						hasFile: row.hasFile,
-					},
-				],
-	),
+	datedEpisodeSchema,
+	v.transform(toCalendarEvents),
 );
 
 export const missingEntrySchema = v.pipe(
-	episodeWithSeriesSchema,
-	v.transform(
-		(row): MissingEntry => ({
-			id: row.id,
-			subject: toSubject(row.series, row),
-			releaseTime:
-				row.airDateUtc === undefined
-					? undefined
-					: { releaseAt: row.airDateUtc, isAllDay: false },
-			isReleased: true,
-		}),
-	),
+	datedEpisodeSchema,
+	v.transform((row) => toMissingEntry(row)),
 );
 
 export const subjectSchema = v.pipe(

@@ -44,7 +44,7 @@ export function LetterIndex({ entries, onSelect }: LetterIndexProps) {
 		clamp(Math.floor(y / letterHeight), 0, entries.length - 1);
 	const gesture = usePanGesture({
 		testID: "letter-index",
-		runOnJS: true,
+		disableReanimated: true,
 		minDistance: 0,
 		onBegin: ({ y }) => {
 			setIsDragging(true);
@@ -121,12 +121,16 @@ const styles = StyleSheet.create((theme) => ({
 	container: {
 		position: "absolute",
 		justifyContent: "center",
-		width: LETTER_INDEX_WIDTH,
 		pointerEvents: "box-none",
 	},
-	strip: { flexShrink: 1 },
+	strip: {
+		flexShrink: 1,
+		width: theme.layout.touchTarget,
+		alignItems: "flex-end",
+	},
 	letter: {
 		flexShrink: 1,
+		width: LETTER_INDEX_WIDTH,
 		height: LETTER_HEIGHT,
 		alignItems: "center",
 		justifyContent: "center",

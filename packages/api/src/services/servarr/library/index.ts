@@ -1,6 +1,7 @@
 import type { LibraryCapability } from "../../../capabilities";
 import type { HttpServiceDefinition } from "../../../service-definition";
 import { defineServarrService, type ServarrApiPath } from "../definition";
+import { mapServarrError } from "../errors";
 import { createActivityOperations } from "./activity";
 import { createAddOperations } from "./add-media";
 import type { LibraryDialect } from "./dialect";
@@ -36,7 +37,7 @@ export function defineLibraryManager({
 	dialect,
 	...options
 }: LibraryManagerOptions): HttpServiceDefinition {
-	return defineServarrService({
+	const definition = defineServarrService({
 		...options,
 		category: "library",
 		capabilities: {
@@ -44,4 +45,5 @@ export function defineLibraryManager({
 				createLibraryCapability(new ManagerApi(http, options.apiPath), dialect),
 		},
 	});
+	return { ...definition, mapError: mapServarrError };
 }
