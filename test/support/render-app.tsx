@@ -55,6 +55,8 @@ export async function renderApp({
 }: RenderOptions = {}) {
 	const runtime = createRuntime(dependencies);
 	activeRuntime = runtime;
+	// A fetch that settles after its test would start a timer that keeps Jest running.
+	runtime.queryClient.setQueryDefaults([], { gcTime: Infinity });
 	for (const service of services) {
 		addConnection(runtime, service);
 	}
