@@ -61,6 +61,8 @@ export function EditorPage({
 		prefilledValues,
 	);
 	const sectionProps = { form, target };
+	// A web sign-in fills in the addresses, whereas a code sign-in needs them.
+	const isSignInFirst = definition.signInMethod?.type === "web";
 	return (
 		<Screen
 			title={t(connection ? "editor.editTitle" : "editor.addTitle", {
@@ -83,8 +85,9 @@ export function EditorPage({
 						</VStack>
 					</HStack>
 				</Card>
+				{isSignInFirst && <SignInSection {...sectionProps} />}
 				<AddressSection {...sectionProps} />
-				<SignInSection {...sectionProps} />
+				{!isSignInFirst && <SignInSection {...sectionProps} />}
 				<CredentialsSection {...sectionProps} />
 				{connection && <HostKeySection connection={connection} />}
 				<NetworksSection {...sectionProps} />
