@@ -7,29 +7,15 @@ import {
 	LinkIcon,
 	ShareIcon,
 } from "../primitives/icons";
-import { showSuccessToast } from "../primitives/toast";
 import {
 	getInviteOptionsResource,
 	getInvitesResource,
 } from "../queries/invites";
 import { createOptimisticUpdate } from "../queries/optimistic-updates";
 import type { Action } from "./action";
+import { useCopyAction } from "./use-copy-action";
 import { useLocalAction } from "./use-local-action";
 import { useServiceAction } from "./use-service-action";
-
-function useCopyAction(
-	text: string,
-	appearance: Pick<Action, "label" | "icon">,
-): Action {
-	const { t } = useTranslation();
-	return useLocalAction({
-		...appearance,
-		perform: async ({ dependencies }) => {
-			await dependencies.clipboard.setText(text);
-			showSuccessToast(t("common.copied"));
-		},
-	});
-}
 
 export function useCopyInviteLinkAction(url: string): Action {
 	const { t } = useTranslation();

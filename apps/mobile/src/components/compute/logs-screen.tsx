@@ -2,9 +2,8 @@ import { hasErrorReason } from "@palmrack/api";
 import { normalizeSearchText } from "@palmrack/utils";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLocalAction } from "../../actions/use-local-action";
-import { CopyIcon, LogsIcon } from "../../primitives/icons";
-import { showSuccessToast } from "../../primitives/toast";
+import { useCopyAction } from "../../actions/use-copy-action";
+import { LogsIcon } from "../../primitives/icons";
 import {
 	type ComputeSource,
 	getComputeResource,
@@ -33,17 +32,10 @@ export function LogsScreen({ source, containerId, subtitle }: LogsScreenProps) {
 	const lines = (logs.data?.items ?? []).filter(({ message }) =>
 		normalizeSearchText(message).includes(filterKey),
 	);
-	const copyAction = useLocalAction({
-		label: t("compute.logs.copy"),
-		icon: CopyIcon,
-		isDisabled: lines.length === 0,
-		async perform({ dependencies }) {
-			await dependencies.clipboard.setText(
-				lines.map(({ message }) => message).join("\n"),
-			);
-			showSuccessToast(t("common.copied"));
-		},
-	});
+	const copyAction = useCopyAction(
+		lines.map(({ message }) => message).join("\n"),
+		{ label: t("compute.logs.copy") },
+	);
 	return (
 		<Screen
 			title={container?.name ?? t("compute.logs.title")}

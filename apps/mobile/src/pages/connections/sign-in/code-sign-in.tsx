@@ -6,15 +6,14 @@ import {
 import { installationIdAtom } from "@palmrack/state";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLocalAction } from "../../../actions/use-local-action";
+import { useCopyAction } from "../../../actions/use-copy-action";
 import { ActionButton } from "../../../components/action-button";
 import { Notice } from "../../../components/notice";
 import { Button } from "../../../primitives/button";
 import { Card } from "../../../primitives/card";
-import { CopyIcon, SignInIcon } from "../../../primitives/icons";
+import { SignInIcon } from "../../../primitives/icons";
 import { HStack } from "../../../primitives/stack";
 import { Text } from "../../../primitives/text";
-import { showSuccessToast } from "../../../primitives/toast";
 import type { AppRuntime } from "../../../runtime/app-runtime";
 import { useRuntime } from "../../../runtime/runtime-context";
 import { toConnectionInput } from "../connection-form";
@@ -48,14 +47,7 @@ function CodeCard({
 	onCancel(): void;
 }) {
 	const { t } = useTranslation();
-	const copyAction = useLocalAction({
-		label: t("common.copy"),
-		icon: CopyIcon,
-		async perform({ dependencies }) {
-			await dependencies.clipboard.setText(code);
-			showSuccessToast(t("common.copied"));
-		},
-	});
+	const copyAction = useCopyAction(code);
 	return (
 		<Card aria-live="polite">
 			<Text
