@@ -50,6 +50,12 @@ function inferOrigin(
 		: url.origin;
 }
 
+/** Repeats until nothing changes, so that a saved URL parses to itself. */
+function removePastedPath(path: string, pattern?: RegExp): string {
+	const basePath = pattern ? path.replace(pattern, "") : path;
+	return basePath === path ? path : removePastedPath(basePath, pattern);
+}
+
 /** Normalises an address as a user types or pastes it. Returns undefined when it is not one. */
 export function parseServiceUrl(
 	input: string,
@@ -93,11 +99,7 @@ export function parseServiceUrl(
 		: inferOrigin(url, typedPort, rules.defaultPort);
 	const path = url.pathname.replace(/\/+/g, "/").replace(/\/$/, "");
 	return {
-		url:
-			origin +
-			(rules.pastedPathPattern
-				? path.replace(rules.pastedPathPattern, "")
-				: path),
+		url: origin + removePastedPath(path, rules.pastedPathPattern),
 		login,
 	};
 }
