@@ -4,7 +4,7 @@ import { buildSchema } from "graphql";
 
 /** Returns the subset of the API that the app uses, as `apiVersion` has it. Output enums are plain strings. */
 export const getSchema = memoize((apiVersion: string) => {
-	const includeIn = (versionRange: string, fields: string) =>
+	const includeFields = (versionRange: string, fields: string) =>
 		satisfies(apiVersion, versionRange) ? fields : "";
 	const dockerUpdateRange = "4.29.0 || >=4.30.0";
 	return buildSchema(`
@@ -19,9 +19,9 @@ export const getSchema = memoize((apiVersion: string) => {
 			shares: [Share!]!
 			notifications: Notifications!
 			info: Info!
-			docker: Docker${includeIn("<4.37.8", "!")}
+			docker: Docker${includeFields("<4.37.8", "!")}
 			vms: Vms
-			${includeIn(">=4.14.0", "metrics: Metrics!")}
+			${includeFields(">=4.14.0", "metrics: Metrics!")}
 		}
 		type Mutation {
 			docker: DockerMutations!
@@ -37,7 +37,7 @@ export const getSchema = memoize((apiVersion: string) => {
 			disks: [ArrayDisk!]!
 			caches: [ArrayDisk!]!
 			boot: ArrayDisk
-			${includeIn(">=4.16.0", "parityCheckStatus: ParityCheck!")}
+			${includeFields(">=4.16.0", "parityCheckStatus: ParityCheck!")}
 		}
 		type ArrayCapacity { kilobytes: Capacity! }
 		type Capacity { total: String!, used: String! }
@@ -45,7 +45,7 @@ export const getSchema = memoize((apiVersion: string) => {
 			id: PrefixedID!, name: String, device: String, status: String, temp: Int
 			size: BigInt, fsUsed: BigInt, fsFree: BigInt, numErrors: BigInt
 			warning: Int, critical: Int
-			${includeIn(">=4.21.0", "isSpinning: Boolean")}
+			${includeFields(">=4.21.0", "isSpinning: Boolean")}
 		}
 		type ParityCheck {
 			status: String!, progress: Int, speed: String, date: String, duration: Int, errors: Int
@@ -70,7 +70,7 @@ export const getSchema = memoize((apiVersion: string) => {
 			importance: Importance!, timestamp: String
 		}
 
-		type Info { os: Os!, ${includeIn(">=4.15.0", "versions: Versions!")} }
+		type Info { os: Os!, ${includeFields(">=4.15.0", "versions: Versions!")} }
 		type Os { hostname: String, uptime: String }
 		type Versions { core: CoreVersions! }
 		type CoreVersions { unraid: String, api: String }
@@ -80,7 +80,7 @@ export const getSchema = memoize((apiVersion: string) => {
 
 		type Docker {
 			containers(skipCache: Boolean! = false): [Container!]!
-			${includeIn(dockerUpdateRange, "logs(id: PrefixedID!, tail: Int): Logs!")}
+			${includeFields(dockerUpdateRange, "logs(id: PrefixedID!, tail: Int): Logs!")}
 		}
 		type Container {
 			id: PrefixedID!, names: [String!]!, image: String!
@@ -91,8 +91,8 @@ export const getSchema = memoize((apiVersion: string) => {
 		type DockerMutations {
 			start(id: PrefixedID!): Container!
 			stop(id: PrefixedID!): Container!
-			${includeIn(dockerUpdateRange, "unpause(id: PrefixedID!): Container!")}
-			${includeIn(">=4.36.0", "restart(id: PrefixedID!): Container!")}
+			${includeFields(dockerUpdateRange, "unpause(id: PrefixedID!): Container!")}
+			${includeFields(">=4.36.0", "restart(id: PrefixedID!): Container!")}
 		}
 		type Vms { domains: [Vm!] }
 		type Vm { id: PrefixedID!, name: String, state: String! }

@@ -16,17 +16,18 @@ function getCommandOptions(source: ComputeSource, item: ComputeItem) {
 	};
 }
 
-function createConfirmation(
+function getConfirmationOptions(
 	t: TFunction,
 	command: "stop" | "restart",
 	{ name, type }: ComputeItem,
-): Confirmation {
+) {
+	const label = t(`compute.${command}.label`);
 	return {
-		title: t(`compute.${command}.title`, { name }),
-		message: t(`compute.${command}.${type}`),
-		verb: t("compute.actionOnItem", {
-			action: t(`compute.${command}.label`),
-			name,
+		label,
+		getConfirmation: (): Confirmation => ({
+			title: t(`compute.${command}.title`, { name }),
+			message: t(`compute.${command}.${type}`),
+			verb: t("compute.actionOnItem", { action: label, name }),
 		}),
 	};
 }
@@ -51,10 +52,9 @@ export function useStopComputeAction(
 	const { t } = useTranslation();
 	return useServiceAction({
 		...getCommandOptions(source, item),
-		label: t("compute.stop.label"),
+		...getConfirmationOptions(t, "stop", item),
 		icon: StopIcon,
 		isDestructive: true,
-		getConfirmation: () => createConfirmation(t, "stop", item),
 		mutate: (access) => source.getOperations(access).stopItem(item),
 	});
 }
@@ -66,9 +66,8 @@ export function useRestartComputeAction(
 	const { t } = useTranslation();
 	return useServiceAction({
 		...getCommandOptions(source, item),
-		label: t("compute.restart.label"),
+		...getConfirmationOptions(t, "restart", item),
 		icon: RestartIcon,
-		getConfirmation: () => createConfirmation(t, "restart", item),
 		mutate: (access) => source.getOperations(access).restartItem(item),
 		successMessage: t("compute.restart.done", { name: item.name }),
 	});
