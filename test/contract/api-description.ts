@@ -101,7 +101,7 @@ export function resolveReference<Node extends { $ref?: string }>(
 }
 
 /** Returns the path prefix of all routes, without a trailing slash. */
-export function getBasePath({ basePath, servers }: ApiDescription): string {
+function getBasePath({ basePath, servers }: ApiDescription): string {
 	const serverPath = servers?.[0]?.url.replace(/^([^/]*:\/\/)?[^/]*/, "");
 	return (basePath ?? serverPath ?? "").replace(/\/$/, "");
 }
@@ -113,9 +113,9 @@ function getLiteralParts(template: string): string[] {
 /** Returns the operation with the most specific template that matches `path`, with its parameters resolved. */
 export function findOperation(
 	description: ApiDescription,
-	basePath: string,
 	{ method, path }: { method: string; path: string },
 ) {
+	const basePath = getBasePath(description);
 	const matches = Object.entries(description.paths).flatMap(
 		([template, pathItem]) => {
 			const pattern = getLiteralParts(basePath + template)

@@ -3,7 +3,6 @@ import type { RecordedRequest } from "../support/test-server";
 import {
 	type ApiDescription,
 	findOperation,
-	getBasePath,
 	loadDescription,
 	type Operation,
 	type Parameter,
@@ -22,8 +21,6 @@ export interface ContractException {
 
 interface ContractOptions {
 	exceptions?: ContractException[];
-	/** Replaces the description's base path, for a server that also answers under another one. */
-	basePath?: string;
 }
 
 function getJsonSchema({ content, schema }: Payload): Schema | undefined {
@@ -131,10 +128,9 @@ function checkResponse(
 
 function checkRequest(
 	description: ApiDescription,
-	basePath: string,
 	request: RecordedRequest,
 ): string[] {
-	const operation = findOperation(description, basePath, request);
+	const operation = findOperation(description, request);
 	if (!operation) {
 		return [`${request.method} ${request.path}: unknown route or method`];
 	}
@@ -165,16 +161,14 @@ function matchesException(
 export function findContractViolations(
 	fileName: string,
 	requests: RecordedRequest[],
-	{ exceptions = [], basePath }: ContractOptions = {},
+	{ exceptions = [] }: ContractOptions = {},
 ): string[] {
 	const description = loadDescription(fileName);
 	if (requests.length === 0) {
 		throw new Error("requests must not be empty");
 	}
 	const violations = uniq(
-		requests.flatMap((request) =>
-			checkRequest(description, basePath ?? getBasePath(description), request),
-		),
+		requests.flatMap((request) => checkRequest(description, request)),
 	);
 	const unusedExceptions = exceptions.filter(
 		(exception) =>
