@@ -56,10 +56,9 @@ function createSystemRouter(state: BazarrState, apiKey: string): Router {
 	return router;
 }
 
-export function createBazarrFake({
-	secret: apiKey,
-}: FakeLogin): FakeService<BazarrState> {
-	const state = createBazarrState();
+export function createBazarrFake(login: FakeLogin): FakeService<BazarrState> {
+	const apiKey = login.secret;
+	const state = createBazarrState(login);
 	const router = Router().use(
 		"/api",
 		createSystemRouter(state, apiKey),

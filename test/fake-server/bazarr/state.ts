@@ -1,5 +1,8 @@
-import { libraryMovies, librarySeries } from "../catalog/titles";
+import { librarySeries } from "../catalog/titles";
+import type { FakeLogin } from "../fake-service";
+import { createRadarrFake } from "../radarr";
 import { getCyclicItem, pickInteger } from "../random";
+import { listLocations } from "../servarr/library/state";
 
 export interface FakeLanguage {
 	name: string;
@@ -17,7 +20,7 @@ export interface FakeVideo {
 	/** Sonarr's series id or Radarr's movie id. */
 	titleId: number;
 	title: string;
-	year: number;
+	year?: number;
 	tvdbId?: number;
 	episodeTitle?: string;
 	episodeNumber?: string;
@@ -90,7 +93,7 @@ const TIMESTAMPS = [
 	"3 weeks ago",
 ];
 
-function createVideos(): FakeVideo[] {
+function createVideos(login: FakeLogin): FakeVideo[] {
 	const episodes = librarySeries.map(({ title, year, tvdbId }, index) => {
 		const episodeNumber = pickInteger(`${title}:subtitles`, 1, 6);
 		return {
@@ -104,13 +107,17 @@ function createVideos(): FakeVideo[] {
 			episodeNumber: `1x${episodeNumber}`,
 		};
 	});
-	const movies = libraryMovies.slice(0, 15).map(({ title, year }, index) => ({
-		route: "movies" as const,
-		id: index + 1,
-		titleId: index + 1,
-		title,
-		year,
-	}));
+	// Bazarr knows only the movies for which Radarr has a file.
+	const movies = listLocations(createRadarrFake(login).state.items)
+		.filter(({ entry }) => entry.file)
+		.slice(0, 14)
+		.map(({ item: { id, title, year } }) => ({
+			route: "movies" as const,
+			id,
+			titleId: id,
+			title,
+			year,
+		}));
 	return [...episodes, ...movies].map((video) => ({
 		...video,
 		profileId: 1,
@@ -134,8 +141,8 @@ function createHistory(videos: FakeVideo[]): FakeHistoryRow[] {
 		}));
 }
 
-export function createBazarrState(): BazarrState {
-	const videos = createVideos();
+export function createBazarrState(login: FakeLogin): BazarrState {
+	const videos = createVideos(login);
 	return {
 		version: "1.6.3",
 		health: [

@@ -26,6 +26,17 @@ describe("Bazarr system", () => {
 		});
 	});
 
+	it("reports a host name that is not among its allowed hosts", async () => {
+		const { fake, client } = await startBazarr();
+		fake.intercept((_request, response) =>
+			response.status(400).type("text").send("Bad Request: host not allowed"),
+		);
+
+		await expect(client.getStatus()).rejects.toMatchObject({
+			reason: "hostNotAllowed",
+		});
+	});
+
 	it("stays online while its status call blocks", async () => {
 		const { fake, client } = await startBazarr();
 		fake.state.isStatusBlocked = true;

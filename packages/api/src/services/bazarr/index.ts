@@ -73,6 +73,10 @@ export const bazarrDefinition: HttpServiceDefinition = {
 		return v.is(pingSchema, response.getJson());
 	},
 	getStatus,
+	mapError: (response) =>
+		response.status === 400 && response.getText().includes("host not allowed")
+			? response.toError("http", { reason: "hostNotAllowed" })
+			: undefined,
 	capabilities: {
 		subtitles: ({ http }) => ({
 			...createListMethods(http),
