@@ -1,4 +1,5 @@
 import type { DownloadQueue } from "@palmrack/models";
+import { sortBy } from "es-toolkit";
 import pLimit from "p-limit";
 import * as v from "valibot";
 import type { HttpClient, ReadOptions } from "../../http/service-request";
@@ -126,10 +127,21 @@ export class QueueSync {
 		this.lastPoll = poll;
 	}
 
+	/** A removal shifts the later queue positions, and a partial list can omit the shifted torrents. */
 	private removeEntries(numericIds: Set<number | undefined>): void {
-		for (const [hash, { numericId }] of this.entriesByHash) {
-			if (numericIds.has(numericId)) {
-				this.entriesByHash.delete(hash);
+		if (numericIds.size === 0) {
+			return;
+		}
+		let removedCount = 0;
+		for (const entry of sortBy(
+			[...this.entriesByHash.values()],
+			["queuePosition"],
+		)) {
+			if (numericIds.has(entry.numericId)) {
+				this.entriesByHash.delete(entry.item.id);
+				removedCount++;
+			} else if (entry.queuePosition !== undefined) {
+				entry.queuePosition -= removedCount;
 			}
 		}
 	}
