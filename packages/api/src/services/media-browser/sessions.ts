@@ -58,7 +58,7 @@ const sessionSchema = v.object({
 	),
 	// Only Jellystat v2 has these two.
 	Paused: booleanOrFalse,
-	IsDirectPlay: v.fallback(v.boolean(), true),
+	IsDirectPlay: lenient(v.boolean()),
 });
 type SessionRow = v.InferOutput<typeof sessionSchema>;
 
@@ -67,8 +67,9 @@ function toPlayMethod({
 	TranscodingInfo,
 	IsDirectPlay,
 }: SessionRow): PlayMethod {
+	const isDirectPlay = IsDirectPlay ?? !TranscodingInfo;
 	const method =
-		PlayState?.PlayMethod ?? (IsDirectPlay ? "directPlay" : "transcode");
+		PlayState?.PlayMethod ?? (isDirectPlay ? "directPlay" : "transcode");
 	// A change of container alone is reported as a transcode too.
 	const isRemux =
 		TranscodingInfo?.IsVideoDirect && TranscodingInfo.IsAudioDirect;

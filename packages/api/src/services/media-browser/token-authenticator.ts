@@ -36,7 +36,10 @@ export function createTokenAuthenticator(
 	let token = "";
 	return {
 		authorize: (request) =>
-			authorize(request, request.path === loginPath ? undefined : token),
+			authorize(
+				{ ...request, sessionToken: token },
+				request.path === loginPath ? undefined : token,
+			),
 		isSessionRefusal: (response) => response.status === 401,
 		async openSession(send) {
 			const response = await send({

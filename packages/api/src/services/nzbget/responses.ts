@@ -7,7 +7,7 @@ import type {
 } from "@palmrack/models";
 import { sumBy } from "es-toolkit";
 import * as v from "valibot";
-import { parseRows } from "../../http/service-response";
+import { lenient, parseRows } from "../../http/service-response";
 import {
 	calculateEtaSeconds,
 	calculateProgress,
@@ -84,7 +84,7 @@ export const statusSchema = v.object({
 	DownloadRateHi: quantitySchema,
 	DownloadRateLo: quantitySchema,
 	FreeDiskSpaceHi: quantitySchema,
-	FreeDiskSpaceLo: quantitySchema,
+	FreeDiskSpaceLo: lenient(v.number()),
 });
 
 type Job = v.InferOutput<typeof jobSchema>;
@@ -171,7 +171,10 @@ export function toQueue(
 		isPaused: status.DownloadPaused,
 		downloadBytesPerSecond,
 		speedLimitKilobytes: toKilobytes(status.DownloadLimit),
-		freeSpaceBytes: joinHalves(status.FreeDiskSpaceHi, status.FreeDiskSpaceLo),
+		freeSpaceBytes:
+			status.FreeDiskSpaceLo === undefined
+				? undefined
+				: joinHalves(status.FreeDiskSpaceHi, status.FreeDiskSpaceLo),
 	};
 }
 

@@ -23,6 +23,7 @@ import {
 	quantitySchema,
 	toKilobytes,
 } from "../download-client/fields";
+import { createByteCountSchema } from "../numeric-schema";
 
 const BYTES_PER_MEGABYTE = 1024 ** 2;
 const BYTES_PER_GIGABYTE = 1024 ** 3;
@@ -52,7 +53,7 @@ const queueSchema = v.object({
 		paused: v.fallback(v.boolean(), false),
 		kbpersec: decimalSchema,
 		speedlimit_abs: decimalSchema,
-		diskspace1: decimalSchema,
+		diskspace1: lenient(createByteCountSchema(BYTES_PER_GIGABYTE)),
 		slots: rowsSchema,
 	}),
 });
@@ -148,7 +149,7 @@ export function parseQueue(response: ServiceResponse): DownloadQueue {
 		isPaused: queue.paused,
 		downloadBytesPerSecond,
 		speedLimitKilobytes: toKilobytes(queue.speedlimit_abs),
-		freeSpaceBytes: Math.round(queue.diskspace1 * BYTES_PER_GIGABYTE),
+		freeSpaceBytes: queue.diskspace1,
 	};
 }
 

@@ -6,6 +6,7 @@ import type { HttpClient } from "../../http/service-request";
 import { lenient, parseRows, rowsSchema } from "../../http/service-response";
 import type { HttpServiceDefinition } from "../../service-definition";
 import { ServiceError } from "../../service-error";
+import { mapServarrError } from "./errors";
 import { createWebhooks } from "./webhooks";
 
 export type ServarrApiPath = "/api/v1" | "/api/v3";
@@ -101,6 +102,7 @@ export function defineServarrService({
 			}
 			return { version };
 		},
+		mapError: mapServarrError,
 		capabilities: {
 			systemHealth: ({ http }) => createSystemHealth(http, apiPath),
 			webhooks: (context) => createWebhooks(context, options.kind, apiPath),

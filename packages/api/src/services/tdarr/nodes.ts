@@ -45,7 +45,7 @@ const workerSchema = v.object({
 	estSize: lenient(gigabytesSchema),
 });
 const nodeSchema = v.object({
-	nodeName: v.string(),
+	nodeName: lenient(v.string()),
 	nodePaused: v.fallback(v.boolean(), false),
 	workers: v.fallback(v.record(v.string(), lenient(workerSchema)), {}),
 	resStats: lenient(
@@ -90,7 +90,7 @@ function toNode([id, node]: v.InferOutput<
 	const resources = node.resStats?.os;
 	return {
 		id,
-		name: node.nodeName,
+		name: node.nodeName ?? id,
 		isPaused: node.nodePaused,
 		workers: Object.entries(node.workers).flatMap(([workerId, worker]) =>
 			worker && !worker.idle ? [toWorker(workerId, worker)] : [],

@@ -30,7 +30,8 @@ const historyRowSchema = v.object({
 	Id: textSchema,
 	/** The series, for an episode. */
 	NowPlayingItemId: optionalText,
-	NowPlayingItemName: textSchema,
+	NowPlayingItemName: optionalText,
+	FullName: v.fallback(textSchema, ""),
 	SeriesName: optionalText,
 	SeasonNumber: optionalNumber,
 	EpisodeNumber: optionalNumber,
@@ -84,7 +85,7 @@ function toPlaybackRecord(
 ): PlaybackRecord {
 	return {
 		id: row.Id,
-		title: row.NowPlayingItemName,
+		title: row.NowPlayingItemName ?? row.FullName,
 		parentTitle: row.SeriesName,
 		seasonNumber: row.SeasonNumber,
 		episodeNumber: row.EpisodeNumber,

@@ -1,7 +1,6 @@
 import type { LibraryCapability } from "../../../capabilities";
 import type { HttpServiceDefinition } from "../../../service-definition";
 import { defineServarrService, type ServarrApiPath } from "../definition";
-import { mapServarrError } from "../errors";
 import { createActivityOperations } from "./activity";
 import { createAddOperations } from "./add-media";
 import type { LibraryDialect } from "./dialect";
@@ -37,7 +36,7 @@ export function defineLibraryManager({
 	dialect,
 	...options
 }: LibraryManagerOptions): HttpServiceDefinition {
-	const definition = defineServarrService({
+	return defineServarrService({
 		...options,
 		category: "library",
 		capabilities: {
@@ -45,5 +44,4 @@ export function defineLibraryManager({
 				createLibraryCapability(new ManagerApi(http, options.apiPath), dialect),
 		},
 	});
-	return { ...definition, mapError: mapServarrError };
 }
