@@ -1,5 +1,5 @@
 import type { DownloadItem, DownloadQueue } from "@palmrack/models";
-import { type ReactNode, useState } from "react";
+import { cloneElement, type ReactNode, useState } from "react";
 import ReorderableList, {
 	type ReorderableListReorderEvent,
 } from "react-native-reorderable-list";
@@ -35,6 +35,7 @@ function useDragStableItems(items: DownloadItem[]) {
 	};
 	return {
 		displayedItems,
+		isDragging,
 		onDragStart,
 		onDragEnd,
 		endDrag: () => setIsDragging(false),
@@ -57,7 +58,12 @@ export function ReorderableQueue({
 	empty,
 }: ReorderableQueueProps) {
 	const moveAction = useMoveDownloadAction(connection.id);
-	const { displayedItems, onDragStart, onDragEnd, endDrag } =
+	const { refreshControl, ...chromeProps } = useListChrome({
+		state,
+		header,
+		empty,
+	});
+	const { displayedItems, isDragging, onDragStart, onDragEnd, endDrag } =
 		useDragStableItems(items);
 	const moveItem = ({ from, to }: ReorderableListReorderEvent) => {
 		const item = displayedItems[from];
@@ -75,8 +81,12 @@ export function ReorderableQueue({
 	};
 	return (
 		<ReorderableList
-			{...useListChrome({ state, header, empty })}
+			{...chromeProps}
 			{...useDragProps()}
+			// On Android, a downward drag would otherwise start a pull-to-refresh.
+			refreshControl={
+				refreshControl && cloneElement(refreshControl, { enabled: !isDragging })
+			}
 			data={displayedItems}
 			keyExtractor={(item) => item.id}
 			renderItem={({ item }) => (
