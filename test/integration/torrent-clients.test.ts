@@ -14,16 +14,18 @@ import {
 	createDownloadsClient,
 	createPayload,
 	generateJobName,
+	generateMagnetLink,
 } from "../support/download-fixtures";
 import { expectPolled } from "../support/download-suite/context";
+import { startTcpProxy } from "../support/tcp-proxy";
 import { createTestClient } from "../support/test-client";
-import { generateLogin } from "../support/test-server";
+import { generateLogin, startServer } from "../support/test-server";
 import { type DownloadServer, startDownloadServer } from "./download-servers";
 
 const QBITTORRENT_MAX_FAILED_LOGIN_COUNT = 5;
 
 describe.each(["qbittorrent", "transmission", "deluge", "rtorrent"] as const)(
-	"real %s with a complete payload",
+	"real %s",
 	(kind) => {
 		let server: DownloadServer;
 
@@ -63,6 +65,38 @@ describe.each(["qbittorrent", "transmission", "deluge", "rtorrent"] as const)(
 			expect(existsSync(payloadPath)).toBe(true);
 		});
 
+		// The other two clients fetch a URL after they have answered.
+		if (kind === "transmission" || kind === "deluge") {
+			it("rejects a dead URL", async () => {
+				const fileServer = await startServer((_request, response) => {
+					response.sendStatus(404);
+				});
+
+				const result = createDownloadsClient(server).addDownload({
+					type: "link",
+					url: `${fileServer.url}/missing.torrent`,
+				});
+
+				await expect(result).rejects.toMatchObject({
+					code: "rejected",
+				});
+			});
+		}
+
+		if (kind === "deluge") {
+			it("reduces a traceback to the exception's message", async () => {
+				const result = createDownloadsClient(server).addDownload(
+					{ type: "link", url: generateMagnetLink().url },
+					"unlisted",
+				);
+
+				await expect(result).rejects.toMatchObject({
+					code: "rejected",
+					detail: "Unknown Label",
+				});
+			});
+		}
+
 		if (kind !== "rtorrent") {
 			it("deletes the payload on request", async () => {
 				const { downloads, seed, payloadPath } = await addSeed();
@@ -95,5 +129,22 @@ it("reports the ban of a real qBittorrent after five wrong passwords", async () 
 	await expect(status).rejects.toMatchObject({
 		code: "authentication",
 		reason: "banned",
+	});
+});
+
+it("does not blame the password when a real qBittorrent is behind a port mapping", async () => {
+	const server = await startDownloadServer("qbittorrent");
+	onTestFinished(server.stop);
+	const proxy = await startTcpProxy(Number(new URL(server.url).port));
+	onTestFinished(proxy.stop);
+
+	const status = createTestClient({
+		...server,
+		url: `http://127.0.0.1:${proxy.port}`,
+	}).getStatus();
+
+	await expect(status).rejects.toMatchObject({
+		code: "http",
+		reason: "hostNotAllowed",
 	});
 });

@@ -10,6 +10,7 @@ import {
 } from "../support/download-fixtures";
 import { expectPolled } from "../support/download-suite/context";
 import { findFreePort } from "../support/server-process";
+import { generateLogin, startServer } from "../support/test-server";
 import { type DownloadServer, startDownloadServer } from "./download-servers";
 import { type LaunchedServer, launchServer } from "./download-servers/launch";
 
@@ -109,6 +110,25 @@ describe.each(["sabnzbd", "nzbget"] as const)(
 				state: "completed",
 				canRetry: false,
 			});
+		});
+
+		it("lists a dead URL in the history without its API key", async () => {
+			const downloads = createDownloadsClient(server);
+			const indexer = await startServer((_request, response) => {
+				response.sendStatus(404);
+			});
+			const { secret } = generateLogin();
+			const serializeHistory = async () =>
+				JSON.stringify(await downloads.listHistory?.());
+			await createDownloadDriver(downloads).resetServer();
+
+			await downloads.addDownload({
+				type: "link",
+				url: `${indexer.url}/api?t=get&apikey=${secret}`,
+			});
+
+			await expectPolled(serializeHistory).toContain("127.0.0.1");
+			expect(await serializeHistory()).not.toContain(secret);
 		});
 
 		it("offers a retry for a job whose articles are missing", async () => {

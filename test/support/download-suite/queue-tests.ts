@@ -4,43 +4,27 @@ import { expect, it } from "vitest";
 import { expectPolled, type SuiteContext } from "./context";
 
 function defineMoveTests(): void {
-	it<SuiteContext>("moves the third item to the top", async ({
-		downloads,
-		driver,
-	}) => {
-		const [first, second, third] = [
-			await driver.addJob(),
-			await driver.addJob(),
-			await driver.addJob(),
-		];
+	for (const { fromIndex, toIndex, expectedOrder } of [
+		{ fromIndex: 2, toIndex: 0, expectedOrder: [2, 0, 1] },
+		{ fromIndex: 0, toIndex: 2, expectedOrder: [1, 2, 0] },
+	] as const) {
+		it<SuiteContext>(`moves an item from index ${fromIndex} to ${toIndex}`, async ({
+			downloads,
+			driver,
+		}) => {
+			const jobs = [
+				await driver.addJob(),
+				await driver.addJob(),
+				await driver.addJob(),
+			] as const;
 
-		await downloads.moveItem?.(third.id, 0);
+			await downloads.moveItem?.(jobs[fromIndex].id, toIndex);
 
-		await expectPolled(driver.listTitles).toEqual([
-			third.title,
-			first.title,
-			second.title,
-		]);
-	});
-
-	it<SuiteContext>("moves the first item to the end", async ({
-		downloads,
-		driver,
-	}) => {
-		const [first, second, third] = [
-			await driver.addJob(),
-			await driver.addJob(),
-			await driver.addJob(),
-		];
-
-		await downloads.moveItem?.(first.id, 2);
-
-		await expectPolled(driver.listTitles).toEqual([
-			second.title,
-			third.title,
-			first.title,
-		]);
-	});
+			await expectPolled(driver.listTitles).toEqual(
+				expectedOrder.map((index) => jobs[index].title),
+			);
+		});
+	}
 
 	it<SuiteContext>("accepts a move to the item's current index", async ({
 		downloads,
