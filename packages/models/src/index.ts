@@ -3,6 +3,7 @@ export * from "./artwork";
 export * from "./connection";
 export * from "./connection-health";
 export * from "./credentials";
+export * from "./dashboard";
 export * from "./downloads";
 export * from "./indexers";
 export * from "./invites";

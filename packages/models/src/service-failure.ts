@@ -17,6 +17,7 @@ export const serviceFailureSchema = v.object({
 	reason: v.optional(
 		v.picklist([
 			"signInPage",
+			"proxyLogin",
 			"wrongService",
 			"identityMismatch",
 			"invalidAddress",

@@ -5,6 +5,7 @@ import { type KeyValueStore, removeKeysWithPrefix } from "./storage";
 /** Increment when a stored model changes shape. Older snapshots are then fetched again. */
 const SNAPSHOT_VERSION = 1;
 const WRITE_INTERVAL_MS = 5_000;
+export const SNAPSHOT_STALE_AFTER_MS = 30 * 60_000;
 
 const snapshotSchema = v.pipe(
 	v.string(),
@@ -20,6 +21,11 @@ export interface CachedSnapshot<Data> {
 	data: Data;
 	/** Epoch milliseconds. */
 	fetchedAt: number;
+}
+
+/** Cards and widgets grey out a stale snapshot. */
+export function isSnapshotStale(fetchedAt: number, now: number): boolean {
+	return now - fetchedAt >= SNAPSHOT_STALE_AFTER_MS;
 }
 
 /** Keeps the last fetched model of each resource, and writes at most every 5 s. */
