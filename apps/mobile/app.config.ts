@@ -1,23 +1,30 @@
 import path from "node:path";
 import type { ConfigContext, ExpoConfig } from "expo/config";
+import { addAlerts } from "./config/alerts.ts";
+import { addLinks } from "./config/links.ts";
+import { addWidgets } from "./config/widgets.ts";
 import firebase from "./firebase-files.js";
 
-const APPLICATION_ID = "app.palmrack";
+interface AppIdentity {
+	name: string;
+	scheme: string;
+	applicationId: string;
+}
+
 const DARK_BACKGROUND = "#242120";
 const LIGHT_BACKGROUND = "#efefef";
 
-/** `appDirectory` is this file's directory, so that dev/ can reuse the assets and plugins. */
-export function createAppConfig(
+function createBaseConfig(
 	appDirectory: string,
-	applicationId: string,
+	{ name, scheme, applicationId }: AppIdentity,
 ): ExpoConfig {
 	const resolvePath = (relativePath: string) =>
 		path.join(appDirectory, relativePath);
 	return {
-		name: "Palmrack",
+		name,
 		slug: "palmrack",
 		version: "1.0.0",
-		scheme: "palmrack",
+		scheme,
 		platforms: ["ios", "android"],
 		icon: resolvePath("assets/icon.png"),
 		userInterfaceStyle: "automatic",
@@ -50,6 +57,10 @@ export function createAppConfig(
 		plugins: [
 			["expo-router", { sitemap: false }],
 			"expo-secure-store",
+			[
+				"expo-local-authentication",
+				{ faceIDPermission: "Palmrack uses Face ID for its app lock." },
+			],
 			"expo-web-browser",
 			"react-native-quick-crypto",
 			[
@@ -77,6 +88,17 @@ export function createAppConfig(
 	};
 }
 
+/** `appDirectory` is this file's directory, so that dev/ can reuse the assets and plugins. */
+export function createAppConfig(
+	appDirectory: string,
+	identity: AppIdentity,
+): ExpoConfig {
+	return [addAlerts, addWidgets, addLinks].reduce(
+		(config, addFeature) => addFeature(config, appDirectory),
+		createBaseConfig(appDirectory, identity),
+	);
+}
+
 function addCrashlytics(config: ExpoConfig): ExpoConfig {
 	return {
 		...config,
@@ -89,12 +111,17 @@ function addCrashlytics(config: ExpoConfig): ExpoConfig {
 			...(config.plugins ?? []),
 			["@react-native-firebase/app", { ios: { disableSPM: true } }],
 			"@react-native-firebase/crashlytics",
+			"./plugins/with-firebase-configure.js",
 		],
 		extra: { ...config.extra, hasCrashlytics: true },
 	};
 }
 
 export default function getConfig({ projectRoot }: ConfigContext): ExpoConfig {
-	const config = createAppConfig(projectRoot, APPLICATION_ID);
+	const config = createAppConfig(projectRoot, {
+		name: "Palmrack",
+		scheme: "palmrack",
+		applicationId: "app.palmrack",
+	});
 	return firebase.hasFirebaseFiles ? addCrashlytics(config) : config;
 }

@@ -12,8 +12,8 @@ import type { Scene } from "./scene";
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const BUNDLE_TIMEOUT_MS = 900_000;
 const SETTLE_MS = 700;
-/** Transmission's session handshake is a 409, and a browser has no back button event. */
-const EXPECTED_LOG_PATTERN = /status of 409|BackHandler/;
+/** Transmission's session handshake is a 409, a browser has no back button event, and react-native-svg misnames one DOM property. */
+const EXPECTED_LOG_PATTERN = /status of 409|BackHandler|transform-origin/;
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };
 const VARIANTS = [
@@ -50,7 +50,7 @@ async function waitUntilLoaded(page: Page): Promise<void> {
 		.first()
 		.waitFor({ state: "attached", timeout: 120_000 });
 	await page
-		.getByLabel("Loading", { exact: true })
+		.locator('[aria-label="Loading"]:not([aria-hidden="true"] *)')
 		.filter({ visible: true })
 		.first()
 		.waitFor({ state: "detached" });

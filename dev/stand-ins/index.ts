@@ -2,9 +2,13 @@ import type { HttpTransport } from "@palmrack/api";
 import type { AppDependencies } from "@palmrack/mobile/src/dependencies";
 import type { FakeLogin } from "@palmrack/test/fake-server/fake-service";
 import { DEV_LOGIN } from "../environment";
+import { createDeviceLock } from "./device-lock";
 import { createFileAccess } from "./file-access";
 import { createImageCache } from "./image-cache";
 import { createNetworkMonitor } from "./network-monitor";
+import { createAlertStandIns } from "./seams/alerts";
+import { createLinkStandIns } from "./seams/links";
+import { createWidgetStandIns } from "./seams/widgets";
 import { createSshStandIn } from "./ssh";
 import { createMemoryStorage, createSecretStore } from "./storage";
 import {
@@ -33,6 +37,10 @@ export function createStandIns(
 		shareSheet: createShareSheet(),
 		browser: createBrowser(),
 		clipboard: createClipboard(),
+		deviceLock: createDeviceLock(),
+		...createAlertStandIns(),
+		...createWidgetStandIns(),
+		...createLinkStandIns(),
 		crashReporter: createCrashReporter(),
 	} satisfies AppDependencies;
 }

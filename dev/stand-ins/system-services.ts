@@ -43,10 +43,10 @@ export function createClipboard() {
 }
 
 export function createCrashReporter() {
-	const reports: { error: unknown; connectionKind?: ServiceKind }[] = [];
+	const reports: { error: Error; connectionKind?: ServiceKind }[] = [];
 	return {
 		reports,
-		recordError(error: unknown, connectionKind?: ServiceKind) {
+		recordError(error: Error, connectionKind?: ServiceKind) {
 			console.error(error);
 			reports.push({ error, connectionKind });
 		},

@@ -2,6 +2,9 @@ import type { AccountUrls, HttpTransport, ImageContent } from "@palmrack/api";
 import type { SshConnector } from "@palmrack/api/src/ssh";
 import type { NetworkState, ServiceKind } from "@palmrack/models";
 import type { DeviceStorage, KeyValueStore } from "@palmrack/state";
+import type { AlertDependencies } from "./seams/alerts";
+import type { LinkDependencies } from "./seams/links";
+import type { WidgetDependencies } from "./seams/widgets";
 
 export interface NetworkMonitor {
 	/** Reads the current state from the system, never from a cache. */
@@ -61,13 +64,25 @@ export interface Clipboard {
 	setText(text: string): Promise<void>;
 }
 
+export interface DeviceLock {
+	hasPasscode(): Promise<boolean>;
+	/** Asks for biometrics, with the device passcode as the fallback. */
+	authenticate(promptMessage: string): Promise<boolean>;
+	/** Hides the app's content in the system's app switcher. */
+	setPreviewHidden(isHidden: boolean): void;
+}
+
 export interface CrashReporter {
-	/** Reports the name and stack frames of `error`, never its message. */
-	recordError(error: unknown, connectionKind?: ServiceKind): void;
+	/** `error` comes from `redactError`. */
+	recordError(error: Error, connectionKind?: ServiceKind): void;
 }
 
 /** Everything that the app needs from the device. An entry point passes it in. */
-export interface AppDependencies extends DeviceStorage {
+export interface AppDependencies
+	extends DeviceStorage,
+		AlertDependencies,
+		WidgetDependencies,
+		LinkDependencies {
 	snapshotStorage: KeyValueStore;
 	transport: HttpTransport;
 	sshConnector: SshConnector;
@@ -79,5 +94,6 @@ export interface AppDependencies extends DeviceStorage {
 	shareSheet: ShareSheet;
 	browser: Browser;
 	clipboard: Clipboard;
+	deviceLock: DeviceLock;
 	crashReporter: CrashReporter;
 }

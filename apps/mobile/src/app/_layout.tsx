@@ -6,10 +6,13 @@ export { CrashPage as ErrorBoundary } from "../pages/shell/crash-page";
 /** Puts the main tabs under a screen that a link opens, so Back has a target. */
 export const unstable_settings = { anchor: "(tabs)" };
 
+// From iOS 26 the back swipe starts anywhere by default, where it would compete with a row's swipe.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function RootLayout() {
 	return (
 		<AppShell>
-			<Stack screenOptions={{ headerShown: false }} />
+			<Stack screenOptions={screenOptions} />
 		</AppShell>
 	);
 }

@@ -6,7 +6,7 @@ import { Skeleton } from "../primitives/skeleton";
 import { Text } from "../primitives/text";
 import { ArtworkFrame, type ArtworkShape } from "./artwork";
 
-interface TileProps {
+export interface TileProps {
 	/** An `Artwork` at full width. */
 	artwork: ReactNode;
 	title: string;

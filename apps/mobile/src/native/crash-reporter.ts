@@ -2,16 +2,14 @@ import Constants from "expo-constants";
 import type { CrashReporter } from "../dependencies";
 
 export function createCrashReporter(): CrashReporter {
-	const firebase = Constants.expoConfig?.extra?.hasCrashlytics
-		? import("@react-native-firebase/crashlytics")
+	// A build without Firebase files has no Crashlytics module, so importing it would throw.
+	const reporter = Constants.expoConfig?.extra?.hasCrashlytics
+		? import("./crashlytics").then(({ startCrashlytics }) => startCrashlytics())
 		: undefined;
 	return {
-		recordError(error) {
-			void firebase?.then(({ getCrashlytics, recordError }) =>
-				recordError(
-					getCrashlytics(),
-					new Error(error instanceof Error ? error.name : "Error"),
-				),
+		recordError(error, connectionKind) {
+			void reporter?.then(({ recordError }) =>
+				recordError(error, connectionKind),
 			);
 		},
 	};

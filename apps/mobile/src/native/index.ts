@@ -4,9 +4,13 @@ import { createMMKV } from "react-native-mmkv";
 import type { AppDependencies } from "../dependencies";
 import { browser } from "./browser";
 import { createCrashReporter } from "./crash-reporter";
+import { deviceLock } from "./device-lock";
 import { fileAccess } from "./file-access";
 import { imageCache } from "./image-cache";
 import { createNetworkMonitor } from "./network-monitor";
+import { createAlertDependencies } from "./seams/alerts";
+import { createLinkDependencies } from "./seams/links";
+import { createWidgetDependencies } from "./seams/widgets";
 import { secretStore } from "./secret-store";
 import { shareSheet } from "./share-sheet";
 import { sshConnector } from "./ssh";
@@ -34,6 +38,10 @@ export function createNativeDependencies(): AppDependencies {
 				await setStringAsync(text);
 			},
 		},
+		deviceLock,
+		...createAlertDependencies(),
+		...createWidgetDependencies(),
+		...createLinkDependencies(),
 		crashReporter: createCrashReporter(),
 	};
 }

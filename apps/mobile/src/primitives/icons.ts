@@ -3,7 +3,7 @@
 export { default as ActivityIcon } from "iconsax-react-nativejs/dist/esm/Activity";
 export { default as AddIcon } from "iconsax-react-nativejs/dist/esm/Add";
 export { default as AddCircleIcon } from "iconsax-react-nativejs/dist/esm/AddCircle";
-export { default as HistoryIcon } from "iconsax-react-nativejs/dist/esm/ArchiveTick";
+export { default as PageIcon } from "iconsax-react-nativejs/dist/esm/Additem";
 export { default as TorrentIcon } from "iconsax-react-nativejs/dist/esm/ArrangeVerticalSquare";
 export {
 	default as DescendingIcon,
@@ -63,6 +63,7 @@ export { default as KeyIcon } from "iconsax-react-nativejs/dist/esm/Key";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as LockIcon } from "iconsax-react-nativejs/dist/esm/Lock";
 export { default as SignInIcon } from "iconsax-react-nativejs/dist/esm/Login";
+export { default as ResizeIcon } from "iconsax-react-nativejs/dist/esm/Maximize4";
 export { default as QualityIcon } from "iconsax-react-nativejs/dist/esm/MedalStar";
 export { default as SeriesIcon } from "iconsax-react-nativejs/dist/esm/Monitor";
 export { default as MenuIcon } from "iconsax-react-nativejs/dist/esm/More";
@@ -86,6 +87,7 @@ export { default as ManualSearchIcon } from "iconsax-react-nativejs/dist/esm/Sea
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting2";
 export { default as ShareIcon } from "iconsax-react-nativejs/dist/esm/Share";
 export { default as ShieldIcon } from "iconsax-react-nativejs/dist/esm/ShieldTick";
+export { default as ColumnIcon } from "iconsax-react-nativejs/dist/esm/SliderHorizontal";
 export { default as SpeedIcon } from "iconsax-react-nativejs/dist/esm/Speedometer";
 export {
 	default as StopIcon,
@@ -100,6 +102,7 @@ export {
 } from "iconsax-react-nativejs/dist/esm/TickCircle";
 export { default as InviteIcon } from "iconsax-react-nativejs/dist/esm/Ticket";
 export { default as CheckedIcon } from "iconsax-react-nativejs/dist/esm/TickSquare";
+export { default as HistoryIcon } from "iconsax-react-nativejs/dist/esm/Timer1";
 export { default as DeleteIcon } from "iconsax-react-nativejs/dist/esm/Trash";
 export { default as GrowthIcon } from "iconsax-react-nativejs/dist/esm/TrendUp";
 export { default as MovieIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";

@@ -66,10 +66,15 @@ export function createPagedOptimisticUpdate<Item, Cursor>(
 	updateItems: (items: Item[]) => Item[],
 ): OptimisticUpdate<Page<Item, Cursor>> {
 	const queryKey = getQueryKey(resource);
-	const apply = (page: Page<Item, Cursor>) => ({
-		...page,
-		items: updateItems(page.items),
-	});
+	const apply = (page: Page<Item, Cursor>) => {
+		const items = updateItems(page.items);
+		const droppedCount = page.items.length - items.length;
+		return {
+			...page,
+			items,
+			totalCount: page.totalCount && page.totalCount - droppedCount,
+		};
+	};
 	return {
 		queryHash: hashKey(queryKey),
 		apply,

@@ -1,12 +1,22 @@
-import type { Connection, ConnectionSecrets, Host } from "@palmrack/models";
+import {
+	type Connection,
+	type ConnectionSecrets,
+	type Host,
+	removeCards,
+} from "@palmrack/models";
 import {
 	type ConnectionDraft,
+	clearAppStore,
+	connectionsAtom,
+	dashboardAtom,
 	deleteConnectionAtom,
 	findConnection,
 	saveConnectionAtom,
 	writeConnectionAtom,
 } from "@palmrack/state";
 import type { AppRuntime } from "./app-runtime";
+
+import { addDefaultCards } from "./card-catalog";
 
 /** A connection as the editor produces it. */
 export interface ConnectionInput {
@@ -30,6 +40,12 @@ export async function saveConnection(
 ): Promise<void> {
 	const previous = findConnection(runtime.store, draft.id);
 	await runtime.store.set(saveConnectionAtom, draft, secrets, rejectedHosts);
+	if (!previous) {
+		runtime.store.set(dashboardAtom, (dashboard) =>
+			addDefaultCards(dashboard, draft),
+		);
+	}
+
 	// A new address can be another server, on which the cached ids mean other items.
 	if (previous && previous.primaryUrl !== draft.primaryUrl) {
 		removeCachedData(runtime, draft.id);
@@ -50,7 +66,23 @@ export async function deleteConnection(
 	runtime: AppRuntime,
 	connectionId: string,
 ): Promise<void> {
+	runtime.store.set(dashboardAtom, (dashboard) =>
+		removeCards(dashboard, (card) => card.connectionId === connectionId),
+	);
 	await runtime.store.set(deleteConnectionAtom, connectionId);
 	runtime.clients.removeClient(connectionId);
 	removeCachedData(runtime, connectionId);
+}
+
+/** Clears every store and cache, which returns the app to its first run. */
+export async function deleteAllData(runtime: AppRuntime): Promise<void> {
+	const { store, dependencies, queryClient, snapshots } = runtime;
+	await Promise.all(
+		store.get(connectionsAtom).map(({ id }) => deleteConnection(runtime, id)),
+	);
+	await clearAppStore(store, dependencies);
+	queryClient.removeQueries();
+	snapshots.clear();
+	dependencies.fileAccess.removeTemporaryFiles();
+	await dependencies.imageCache.clear();
 }

@@ -4,6 +4,7 @@ import {
 	type ServiceFailure,
 	usesPassword,
 } from "@palmrack/models";
+import { SettingsFileError } from "@palmrack/state";
 import { t } from "i18next";
 
 function describeCause(
@@ -37,6 +38,9 @@ export function describeFailure(
 }
 
 export function describeError(error: unknown, authType?: AuthType): string {
+	if (error instanceof SettingsFileError) {
+		return t(`settings.import.errors.${error.reason}`, { field: error.field });
+	}
 	return error instanceof ServiceError
 		? describeFailure(error, authType)
 		: t("errors.unknown");

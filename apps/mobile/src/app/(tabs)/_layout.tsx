@@ -5,6 +5,7 @@ export default function MainTabsLayout() {
 	return (
 		<Tabs tabBar={() => null} screenOptions={{ headerShown: false }}>
 			<Tabs.Screen name="index" />
+			<Tabs.Screen name="settings" />
 		</Tabs>
 	);
 }

@@ -1,23 +1,14 @@
-import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Pressable } from "react-native";
+import { Pressable } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
+import { useHardwareBack } from "../../hooks/use-hardware-back";
 import { FADE_DURATION_MS } from "../../theme/tokens";
 
 /** Dims the screen behind an overlay. A tap on it, or Android's back button, calls `onDismiss`. */
 export function Scrim({ onDismiss }: { onDismiss(): void }) {
 	const { t } = useTranslation();
-	const handleBackPress = useEffectEvent(() => {
-		onDismiss();
-		return true;
-	});
-	useEffect(() => {
-		const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
-			handleBackPress(),
-		);
-		return () => subscription.remove();
-	}, []);
+	useHardwareBack(onDismiss);
 	return (
 		<Animated.View
 			entering={FadeIn.duration(FADE_DURATION_MS)}

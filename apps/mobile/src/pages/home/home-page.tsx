@@ -1,39 +1,67 @@
-import { connectionsAtom } from "@palmrack/state";
+import { connectionsAtom, dashboardAtom } from "@palmrack/state";
 import { useAtomValue } from "jotai";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAddServiceAction } from "../../actions/navigation";
-import { EmptyState } from "../../components/empty-state";
-import { Screen } from "../../components/screen/screen";
-import { ScrollPage } from "../../components/screen/scroll-page";
-import { ServiceGrid } from "../../components/services/service-grid";
-import { useOpenService } from "../../hooks/use-open-service";
-import { Card } from "../../primitives/card";
-import { ServicesIcon } from "../../primitives/icons";
+import { MainScreen } from "../../components/navigation/main-screen";
+import { Button } from "../../primitives/button";
+import { IconButton } from "../../primitives/icon-button";
+import { EditIcon } from "../../primitives/icons";
+import { EditBar } from "./edit-bar";
+import { FirstRun } from "./first-run";
+import { PageDots } from "./page-dots";
+import { Pager } from "./pager";
 
 export function HomePage() {
 	const { t } = useTranslation();
-	const connections = useAtomValue(connectionsAtom);
-	const addServiceAction = useAddServiceAction();
-	const openService = useOpenService();
+	const hasConnections = useAtomValue(connectionsAtom).length > 0;
+	const dashboard = useAtomValue(dashboardAtom);
+	const [selectedIndex, setSelectedIndex] = useState(0);
+	const [isEditing, setIsEditing] = useState(false);
+	const page = dashboard[selectedIndex] ?? dashboard.at(-1);
+	if (!hasConnections || !page) {
+		return (
+			<MainScreen tabId="home">
+				<FirstRun />
+			</MainScreen>
+		);
+	}
 	return (
-		<Screen title={t("navigation.home")} hasBackButton={false}>
-			{connections.length === 0 ? (
-				<EmptyState
-					icon={ServicesIcon}
-					title={t("services.emptyTitle")}
-					message={t("services.emptyMessage")}
-					action={addServiceAction}
-				/>
-			) : (
-				<ScrollPage>
-					<Card>
-						<ServiceGrid
-							connections={connections}
-							onSelect={({ id }) => openService(id)}
+		<MainScreen
+			tabId="home"
+			headerActions={
+				<>
+					<PageDots
+						pageCount={dashboard.length}
+						pageIndex={dashboard.indexOf(page)}
+						onSelect={setSelectedIndex}
+					/>
+					{isEditing ? (
+						<Button
+							label={t("common.done")}
+							variant="plain"
+							onPress={() => setIsEditing(false)}
 						/>
-					</Card>
-				</ScrollPage>
-			)}
-		</Screen>
+					) : (
+						<IconButton
+							icon={EditIcon}
+							label={t("home.edit")}
+							onPress={() => setIsEditing(true)}
+						/>
+					)}
+				</>
+			}
+			{...(isEditing && {
+				hasServicesButton: false,
+				bottomBar: <EditBar page={page} onSelectPage={setSelectedIndex} />,
+			})}
+		>
+			<Pager
+				dashboard={dashboard}
+				currentPage={page}
+				isEditing={isEditing}
+				onStartEditing={() => setIsEditing(true)}
+				onSelectPage={setSelectedIndex}
+			/>
+		</MainScreen>
 	);
 }

@@ -1,9 +1,12 @@
 import { hasCapability } from "@palmrack/api";
+import { preferencesAtom } from "@palmrack/state";
 import { joinFacts } from "@palmrack/utils";
 import { useRouter } from "expo-router";
+import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { MainTabBar } from "../../components/navigation/main-tab-bar";
 import { Screen } from "../../components/screen/screen";
 import { TabBar } from "../../components/screen/tab-bar";
 import { useConnectionState } from "../../components/services/connection-state";
@@ -14,6 +17,7 @@ import type {
 import { useServiceClient } from "../../hooks/use-connections";
 import { VisibilityContext } from "../../hooks/use-is-visible";
 import { ServiceMenuButton } from "./service-menu";
+import { TabStrip } from "./tab-strip";
 
 /** Mounts a tab when it is first selected, and then keeps its state while it is hidden. */
 function TabPanel({
@@ -47,6 +51,7 @@ export function ServicePage({
 }: ServicePageProps) {
 	const { t } = useTranslation();
 	const router = useRouter();
+	const { classicLayout } = useAtomValue(preferencesAtom);
 	const client = useServiceClient(connection);
 	const state = useConnectionState(connection);
 	const tabs = allTabs.filter(
@@ -61,8 +66,22 @@ export function ServicePage({
 		label: t(labelKey),
 		badge: Badge && <Badge connection={connection} />,
 	}));
+	const tabBarProps = selectedTab &&
+		tabs.length > 1 && {
+			items: tabBarItems,
+			selectedId: selectedTab.id,
+			onSelect: (tab: string) => router.setParams({ tab }),
+		};
+	const navigationProps = classicLayout
+		? {
+				hasBackButton: false,
+				headerAccessory: tabBarProps && <TabStrip {...tabBarProps} />,
+				bottomBar: <MainTabBar selectedId={connection.id} />,
+			}
+		: { bottomBar: tabBarProps && <TabBar {...tabBarProps} /> };
 	return (
 		<Screen
+			{...navigationProps}
 			title={connection.name}
 			subtitle={joinFacts(selectedTab && t(selectedTab.labelKey), state.label)}
 			headerActions={
@@ -74,16 +93,6 @@ export function ServicePage({
 				</>
 			}
 			hasServicesButton={!selectedTab?.hidesServicesButton}
-			bottomBar={
-				selectedTab &&
-				tabs.length > 1 && (
-					<TabBar
-						items={tabBarItems}
-						selectedId={selectedTab.id}
-						onSelect={(tab) => router.setParams({ tab })}
-					/>
-				)
-			}
 		>
 			{tabs.map((tab) => (
 				<TabPanel

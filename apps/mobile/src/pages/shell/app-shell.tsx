@@ -22,6 +22,7 @@ import { VStack } from "../../primitives/stack";
 import { ToastHost } from "../../primitives/toast";
 import { useConnectionMonitor } from "../../queries/connection-monitor";
 import { confirmationAtom, sheetAtom } from "../../runtime/overlays";
+import { LockGate } from "./lock-gate";
 import { ThemeProviders } from "./theme-providers";
 
 /** Stacks the screens, the sheet and the confirmation. A screen reader reaches only the top one. */
@@ -67,8 +68,10 @@ export function AppShell({ children }: PropsWithChildren) {
 		<GestureHandlerRootView>
 			<KeyboardProvider>
 				<ThemeProviders>
-					<OverlayStack>{children}</OverlayStack>
-					<ToastHost />
+					<LockGate>
+						<OverlayStack>{children}</OverlayStack>
+						<ToastHost />
+					</LockGate>
 				</ThemeProviders>
 			</KeyboardProvider>
 		</GestureHandlerRootView>

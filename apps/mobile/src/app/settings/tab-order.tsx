@@ -1,0 +1,1 @@
+export { TabOrderPage as default } from "../../pages/settings/tab-order-page";

@@ -1,0 +1,32 @@
+import {
+	authenticateAsync,
+	getEnrolledLevelAsync,
+	SecurityLevel,
+} from "expo-local-authentication";
+import {
+	allowScreenCaptureAsync,
+	disableAppSwitcherProtectionAsync,
+	enableAppSwitcherProtectionAsync,
+	preventScreenCaptureAsync,
+} from "expo-screen-capture";
+import { Platform } from "react-native";
+import type { DeviceLock } from "../dependencies";
+
+const FULL_BLUR = 1;
+
+export const deviceLock: DeviceLock = {
+	hasPasscode: async () =>
+		(await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+	authenticate: async (promptMessage) =>
+		(await authenticateAsync({ promptMessage })).success,
+	// The system captures the preview before JavaScript can draw a cover. Android's flag also blocks screenshots.
+	setPreviewHidden(isHidden) {
+		if (Platform.OS === "ios") {
+			void (isHidden
+				? enableAppSwitcherProtectionAsync(FULL_BLUR)
+				: disableAppSwitcherProtectionAsync());
+		} else {
+			void (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+		}
+	},
+};

@@ -1,0 +1,5 @@
+import type { AlertDependencies } from "../../seams/alerts";
+
+export function createAlertDependencies(): AlertDependencies {
+	return {};
+}

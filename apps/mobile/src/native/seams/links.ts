@@ -1,0 +1,5 @@
+import type { LinkDependencies } from "../../seams/links";
+
+export function createLinkDependencies(): LinkDependencies {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetDependencies } from "../../seams/widgets";
+
+export function createWidgetDependencies(): WidgetDependencies {
+	return {};
+}

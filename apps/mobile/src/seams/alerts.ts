@@ -1,0 +1,1 @@
+export type AlertDependencies = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LinkDependencies = Record<never, never>;

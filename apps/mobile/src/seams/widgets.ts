@@ -1,0 +1,1 @@
+export type WidgetDependencies = Record<never, never>;
