@@ -5,6 +5,9 @@ export default function MainTabsLayout() {
 	return (
 		<Tabs tabBar={() => null} screenOptions={{ headerShown: false }}>
 			<Tabs.Screen name="index" />
+			<Tabs.Screen name="activity" />
+			<Tabs.Screen name="calendar" />
+			<Tabs.Screen name="search" />
 			<Tabs.Screen name="settings" />
 		</Tabs>
 	);

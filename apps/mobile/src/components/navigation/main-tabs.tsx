@@ -6,7 +6,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useOpenService } from "../../hooks/use-open-service";
 import type { IconGlyph } from "../../primitives/icon";
-import { HomeIcon, SettingsIcon } from "../../primitives/icons";
+import {
+	ActivityIcon,
+	CalendarIcon,
+	HomeIcon,
+	SearchIcon,
+	SettingsIcon,
+} from "../../primitives/icons";
 import type { TabBarItem } from "../screen/tab-bar";
 import { serviceAppearances } from "../services/service-glyph";
 
@@ -20,6 +26,9 @@ const mainTabs: {
 	badge?: ReactNode;
 }[] = [
 	{ id: "home", icon: HomeIcon, href: "/" },
+	{ id: "activity", icon: ActivityIcon, href: "/activity" },
+	{ id: "calendar", icon: CalendarIcon, href: "/calendar" },
+	{ id: "search", icon: SearchIcon, href: "/search" },
 	{ id: "settings", icon: SettingsIcon, href: "/settings" },
 ];
 

@@ -1,0 +1,5 @@
+import { MainScreen } from "../../components/navigation/main-screen";
+
+export function ActivityPage() {
+	return <MainScreen tabId="activity">{null}</MainScreen>;
+}
