@@ -29,6 +29,15 @@ export default defineConfig({
 					hookTimeout: 120_000,
 				},
 			},
+			{
+				test: {
+					name: "build",
+					globalSetup: ["test/build/global-setup.ts"],
+					include: ["test/build/**/*.test.ts"],
+					testTimeout: 60_000,
+					hookTimeout: 1_800_000,
+				},
+			},
 		],
 	},
 });
