@@ -32,14 +32,15 @@ export interface LetterIndexEntry {
 	itemIndex: number;
 }
 
-const filterPredicates: Record<LibraryFilter, (item: LibraryItem) => boolean> =
-	{
-		all: () => true,
-		monitored: (item) => item.isMonitored,
-		unmonitored: (item) => !item.isMonitored,
-		missing: (item) => item.isMonitored && item.fileCount < item.expectedCount,
-		downloaded: (item) => getFileStatus(item) === "downloaded",
-	};
+const filterPredicates: Record<
+	Exclude<LibraryFilter, "all">,
+	(item: LibraryItem) => boolean
+> = {
+	monitored: (item) => item.isMonitored,
+	unmonitored: (item) => !item.isMonitored,
+	missing: (item) => item.isMonitored && item.fileCount < item.expectedCount,
+	downloaded: (item) => getFileStatus(item) === "downloaded",
+};
 
 /** `sortTitle` is the manager's form of `title`, without a leading article. */
 export function createLibraryKeys(
@@ -96,7 +97,7 @@ export function filterLibraryItems(
 	items: LibraryItem[],
 	filter: LibraryFilter,
 ): LibraryItem[] {
-	return items.filter(filterPredicates[filter]);
+	return filter === "all" ? items : items.filter(filterPredicates[filter]);
 }
 
 /** Returns the items whose title contains every word of `term`, ignoring case and accents. */

@@ -43,7 +43,7 @@ function createRelease(
 		quality.releaseTag,
 		getCyclicItem(RELEASE_GROUPS, index),
 	);
-	const isQualityUnwanted = quality === dialect.qualities.at(-1);
+	const isQualityRejected = quality === dialect.qualities.at(-1);
 	return {
 		title,
 		// A private tracker's guid is a download link with the passkey.
@@ -58,7 +58,7 @@ function createRelease(
 		),
 		locations: isUnmatched ? [] : locations,
 		rejections: [
-			...(isQualityUnwanted
+			...(isQualityRejected
 				? [`${quality.name} is not wanted in profile`]
 				: []),
 			...(isUnmatched ? ["Unable to parse release"] : []),

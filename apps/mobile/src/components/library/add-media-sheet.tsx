@@ -14,6 +14,7 @@ import { useTranslation } from "react-i18next";
 import { useAddItemAction } from "../../actions/library/items";
 import { useSheet } from "../../hooks/use-sheet";
 import { VStack } from "../../primitives/stack";
+import { Text } from "../../primitives/text";
 import { getAddOptionsResource } from "../../queries/library/items";
 import { useResource } from "../../queries/use-resource";
 import { ActionButton } from "../action-button";
@@ -23,6 +24,8 @@ import { Notice } from "../notice";
 import { ResourceView } from "../resource/resource-view";
 import { Sheet } from "../sheet/sheet";
 import { toProfileOptions } from "./labels";
+
+const OVERVIEW_LINE_COUNT = 4;
 
 interface AddMediaSheetProps {
 	connectionId: string;
@@ -112,6 +115,9 @@ export function AddMediaSheet({ connectionId, result }: AddMediaSheetProps) {
 			title={result.title}
 			subtitle={joinFacts(result.year, result.disambiguation)}
 		>
+			{result.overview ? (
+				<Text numberOfLines={OVERVIEW_LINE_COUNT}>{result.overview}</Text>
+			) : null}
 			<ResourceView state={addOptions}>
 				{(options) => {
 					const defaultValues = resolveAddMediaChoices(options, lastChoices);
