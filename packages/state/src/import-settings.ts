@@ -9,7 +9,7 @@ import {
 	removeCards,
 	type ServiceKind,
 } from "@palmrack/models";
-import { sortBy, uniqBy } from "es-toolkit";
+import { differenceBy, sortBy, uniqBy } from "es-toolkit";
 import type { AppStore } from "./app-store";
 import { connectionsAtom, writeConnectionAtom } from "./connections";
 import { dashboardAtom } from "./dashboard";
@@ -51,16 +51,33 @@ function toConnections(
 	return sortBy(connections, ["sortIndex"]);
 }
 
-function findStoredMatch(
+/**
+ * Maps each imported id to that of the stored connection with the same id, or
+ * else the same kind and address. A stored connection matches only once,
+ * because two connections can use one address with different logins.
+ */
+function matchStoredIds(
 	storedConnections: Connection[],
-	{ id, kind, primaryUrl }: Connection,
-): Connection | undefined {
-	return (
-		storedConnections.find((stored) => stored.id === id) ??
-		storedConnections.find(
-			(stored) => stored.kind === kind && stored.primaryUrl === primaryUrl,
-		)
+	importedConnections: Connection[],
+): Map<string, string | undefined> {
+	const localIds = new Map<string, string | undefined>();
+	let unmatchedConnections = differenceBy(
+		storedConnections,
+		importedConnections,
+		({ id }) => id,
 	);
+	for (const { id, kind, primaryUrl } of importedConnections) {
+		const match =
+			storedConnections.find((stored) => stored.id === id) ??
+			unmatchedConnections.find(
+				(stored) => stored.kind === kind && stored.primaryUrl === primaryUrl,
+			);
+		unmatchedConnections = unmatchedConnections.filter(
+			(stored) => stored !== match,
+		);
+		localIds.set(id, match?.id);
+	}
+	return localIds;
 }
 
 /** Adds the imported cards that Home lacks, each to the page and column that it was exported from. */
@@ -101,12 +118,7 @@ export function importSettings(
 ): number {
 	const storedConnections = store.get(connectionsAtom);
 	const importedConnections = toConnections(settings, normalizeUrl);
-	const localIds = new Map(
-		importedConnections.map((connection) => [
-			connection.id,
-			findStoredMatch(storedConnections, connection)?.id,
-		]),
-	);
+	const localIds = matchStoredIds(storedConnections, importedConnections);
 	const toLocalId = (id: string) => localIds.get(id) ?? id;
 
 	const newConnections = importedConnections.filter(
