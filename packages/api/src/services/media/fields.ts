@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { lenient } from "../../http/service-response";
+import { numericSchema } from "../numeric-schema";
 
 export const CLIENT_NAME = "Palmrack";
 export const POSTER_SIZE = { width: 300, height: 450 };
@@ -11,12 +12,6 @@ export const textSchema = v.pipe(
 	v.transform(String),
 	v.nonEmpty(),
 );
-
-/** A number, which can arrive as text. An empty string is not zero. */
-export const numericSchema = v.union([
-	v.number(),
-	v.pipe(v.string(), v.nonEmpty(), v.transform(Number), v.finite()),
-]);
 
 export const optionalText = lenient(textSchema);
 export const optionalNumber = lenient(numericSchema);

@@ -5,8 +5,8 @@ import type { ResourceMetricsCapability } from "../../capabilities";
 import type { HttpClient, ReadOptions } from "../../http/service-request";
 import { parseRows } from "../../http/service-response";
 import type { ServiceContext } from "../../service-definition";
-import { numericSchema } from "../media/fields";
 import { sampleStreams } from "../media/sample-streams";
+import { numericSchema } from "../numeric-schema";
 import { parseContainer } from "./metadata";
 import { createPlexStreams } from "./streams";
 

@@ -10,7 +10,6 @@ import type { HttpClient, ReadOptions } from "../../../http/service-request";
 import { parseRows, rowsSchema } from "../../../http/service-response";
 import {
 	numberOrZero,
-	numericSchema,
 	optionalIsoTime,
 	optionalNumber,
 	optionalText,
@@ -23,6 +22,7 @@ import {
 	toPlaybackStats,
 } from "../../media/playback-stats";
 import { optionalPlayMethod } from "../../media-browser/sessions";
+import { numericSchema } from "../../numeric-schema";
 import { type DailyPlays, toPlayTrend } from "../jellystat-api";
 
 const historySchema = v.object({ pages: numberOrZero, results: rowsSchema });
