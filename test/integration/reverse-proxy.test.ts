@@ -125,6 +125,7 @@ describe.each(["qbittorrent", "deluge", "sabnzbd"] as const)(
 
 			await expect(client.getStatus()).rejects.toMatchObject({
 				code: "authentication",
+				reason: "proxyLogin",
 			});
 		});
 

@@ -22,6 +22,14 @@ describe("an error response", () => {
 		});
 	});
 
+	it("with a Basic challenge asks for the proxy's login", async () => {
+		await expect(
+			readResponse(
+				respondWith(401, "", { "www-authenticate": 'Basic realm="proxy"' }),
+			),
+		).rejects.toMatchObject({ code: "authentication", reason: "proxyLogin" });
+	});
+
 	it.each([
 		["a message field", { message: "Disk full", description: "Stack trace" }],
 		[

@@ -105,9 +105,7 @@ export class HostSession {
 					onHeaders,
 				});
 				const isAccepted = request.acceptedStatuses?.includes(response.status);
-				const error = isAccepted
-					? undefined
-					: (this.definition.mapError?.(response) ?? mapCommonError(response));
+				const error = isAccepted ? undefined : this.mapError(response);
 				if (error) {
 					this.reportRejection(error);
 					throw error;
@@ -115,6 +113,16 @@ export class HostSession {
 				return response;
 			},
 		);
+	}
+
+	private mapError(response: ServiceResponse): ServiceError | undefined {
+		if (
+			response.status === 401 &&
+			this.definition.requiresAuthorizationHeader
+		) {
+			return response.toError("authentication");
+		}
+		return this.definition.mapError?.(response) ?? mapCommonError(response);
 	}
 
 	/** Throws `http` for a 429 or 5xx, which a proxy also sends while the right service is down. */

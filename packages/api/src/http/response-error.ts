@@ -55,7 +55,13 @@ export function mapCommonError(
 	response: ServiceResponse,
 ): ServiceError | undefined {
 	if (response.status === 401) {
-		return response.toError("authentication");
+		// `HostSession` has already mapped the 401 of a kind whose own login is Basic.
+		const isProxyChallenge = /^Basic\b/i.test(
+			response.headers["www-authenticate"] ?? "",
+		);
+		return response.toError("authentication", {
+			reason: isProxyChallenge ? "proxyLogin" : undefined,
+		});
 	}
 	if (response.status < 200 || response.status >= 300) {
 		return response.toError("http", { detail: readErrorMessage(response) });
