@@ -39,12 +39,12 @@ export { default as RequestIcon } from "iconsax-react-nativejs/dist/esm/DirectIn
 export { default as FileIcon } from "iconsax-react-nativejs/dist/esm/Document";
 export { default as UsenetIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
 export { default as LogsIcon } from "iconsax-react-nativejs/dist/esm/DocumentText";
+export { default as UploadIcon } from "iconsax-react-nativejs/dist/esm/DocumentUpload";
 export { default as DiskIcon } from "iconsax-react-nativejs/dist/esm/Driver";
 export { default as ServerIcon } from "iconsax-react-nativejs/dist/esm/Driver2";
 export { default as EditIcon } from "iconsax-react-nativejs/dist/esm/Edit2";
 export { default as GridIcon } from "iconsax-react-nativejs/dist/esm/Element3";
 export { default as OverviewIcon } from "iconsax-react-nativejs/dist/esm/Element4";
-export { default as UploadIcon } from "iconsax-react-nativejs/dist/esm/Export";
 export { default as ExternalLinkIcon } from "iconsax-react-nativejs/dist/esm/ExportSquare";
 export { default as ShowIcon } from "iconsax-react-nativejs/dist/esm/Eye";
 export { default as HideIcon } from "iconsax-react-nativejs/dist/esm/EyeSlash";
@@ -57,7 +57,6 @@ export { default as CollectionIcon } from "iconsax-react-nativejs/dist/esm/Graph
 export { default as DragIcon } from "iconsax-react-nativejs/dist/esm/HamburgerMenu";
 export { default as HealthIcon } from "iconsax-react-nativejs/dist/esm/Health";
 export { default as HomeIcon } from "iconsax-react-nativejs/dist/esm/Home2";
-export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/Import";
 export { default as InfoIcon } from "iconsax-react-nativejs/dist/esm/InfoCircle";
 export { default as KeyIcon } from "iconsax-react-nativejs/dist/esm/Key";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
@@ -78,6 +77,7 @@ export { default as StreamIcon } from "iconsax-react-nativejs/dist/esm/PlayCircl
 export { default as UserIcon } from "iconsax-react-nativejs/dist/esm/Profile";
 export { default as IndexerIcon } from "iconsax-react-nativejs/dist/esm/Radar";
 export { default as MemoryIcon } from "iconsax-react-nativejs/dist/esm/Ram";
+export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/ReceiveSquare";
 export { default as RefreshIcon } from "iconsax-react-nativejs/dist/esm/Refresh2";
 export { default as RestartIcon } from "iconsax-react-nativejs/dist/esm/RotateRight";
 export { default as ListIcon } from "iconsax-react-nativejs/dist/esm/RowVertical";

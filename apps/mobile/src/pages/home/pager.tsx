@@ -28,14 +28,14 @@ function configureSwipe(gesture: CarouselPanGesture): void {
 	gesture.activeOffsetX([-16, 16]).failOffsetY([-12, 12]);
 }
 
-export function Pager({
+function SizedPager({
+	width,
 	dashboard,
 	currentPage,
 	isEditing,
 	onStartEditing,
 	onSelectPage,
-}: PagerProps) {
-	const { width } = useWindowDimensions();
+}: PagerProps & { width: number }) {
 	const carouselRef = useRef<CarouselRef>(null);
 	const [geometry] = useState(() => new DragGeometry());
 	const pageIndex = dashboard.indexOf(currentPage);
@@ -59,6 +59,7 @@ export function Pager({
 					ref={carouselRef}
 					data={dashboard}
 					keyExtractor={(page) => page.id}
+					defaultIndex={pageIndex}
 					itemSize={width}
 					style={{ flex: 1, width }}
 					loop={false}
@@ -83,4 +84,10 @@ export function Pager({
 			</View>
 		</GestureDetector>
 	);
+}
+
+export function Pager(props: PagerProps) {
+	const { width } = useWindowDimensions();
+	// The carousel keeps its first item size, so a rotation or split view has to remount it.
+	return <SizedPager key={width} width={width} {...props} />;
 }
