@@ -12,6 +12,7 @@ import {
 	useToggleDownloadAction,
 } from "../../actions/downloads/item-actions";
 import { useSheet } from "../../hooks/use-sheet";
+import { describeProgress, downloadStateTones } from "../../labels/downloads";
 import { Icon } from "../../primitives/icon";
 import { Pressable } from "../../primitives/pressable";
 import { ProgressRing } from "../../primitives/progress-ring";
@@ -21,7 +22,6 @@ import { DragHandle } from "../reorder-list";
 import { Row } from "../row";
 import { DownloadCaption } from "./download-caption";
 import { DownloadMenu, type DownloadProps } from "./download-menu";
-import { describeProgress, downloadStateTones } from "./download-status";
 
 function ItemCaption({ item, tags }: { item: DownloadItem; tags?: string }) {
 	const { t } = useTranslation();

@@ -13,6 +13,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAddItemAction } from "../../actions/library/items";
 import { useSheet } from "../../hooks/use-sheet";
+import { toProfileOptions } from "../../labels/library";
 import { VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import { getAddOptionsResource } from "../../queries/library/items";
@@ -23,7 +24,6 @@ import { SwitchField } from "../form/switch-field";
 import { Notice } from "../notice";
 import { ResourceView } from "../resource/resource-view";
 import { Sheet } from "../sheet/sheet";
-import { toProfileOptions } from "./labels";
 
 const OVERVIEW_LINE_COUNT = 4;
 

@@ -1,10 +1,10 @@
 import type { LibraryGroup } from "@palmrack/models";
+import { getGroupTitle } from "../../labels/library";
 import { getLibraryItemResource } from "../../queries/library/items";
 import { useResource } from "../../queries/use-resource";
 import { ResourceView } from "../resource/resource-view";
 import { Row } from "../row";
 import { DividedList } from "../section";
-import { getGroupTitle } from "./labels";
 
 interface GroupOptionsProps {
 	connectionId: string;

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { useOpenItemAction } from "../../actions/library/navigation";
 import { useMediaTraits } from "../../hooks/use-media-traits";
 import { useSheet } from "../../hooks/use-sheet";
+import { describeFileCounts } from "../../labels/library";
 import { Row } from "../row";
 import { Tile } from "../tile";
 import { FileStatusLabel, FileStatusMark } from "./file-status";
 import { ItemMenu, type LibraryItemProps } from "./item-menu";
-import { describeFileCounts } from "./labels";
 import { LibraryArtwork, LibraryRowArtwork } from "./library-artwork";
 
 function useCellProps({ connectionId, item }: LibraryItemProps) {

@@ -12,10 +12,10 @@ import {
 import { useSearchAction } from "../../actions/library/search";
 import { useMediaTraits } from "../../hooks/use-media-traits";
 import { useSheet } from "../../hooks/use-sheet";
+import { getGroupTitle } from "../../labels/library";
 import { ContextMenu } from "../sheet/context-menu";
 import { Sheet } from "../sheet/sheet";
 import { GroupOptions } from "./group-options";
-import { getGroupTitle } from "./labels";
 import { LibraryRowArtwork } from "./library-artwork";
 
 export interface LibraryItemProps {

@@ -21,6 +21,7 @@ import {
 	useRemoveQueueItemAction,
 } from "../../actions/library/queue";
 import { useSheet } from "../../hooks/use-sheet";
+import { describeSubject } from "../../labels/library";
 import { ProgressBar } from "../../primitives/progress-bar";
 import { HStack, VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
@@ -28,7 +29,6 @@ import type { Tone } from "../../theme/colors";
 import { ActionButton } from "../action-button";
 import { ROW_ARTWORK_WIDTH, Row } from "../row";
 import { ContextMenu } from "../sheet/context-menu";
-import { describeSubject } from "./labels";
 import { LibraryRowArtwork } from "./library-artwork";
 
 const MAX_MESSAGE_COUNT = 3;

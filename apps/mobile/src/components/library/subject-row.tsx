@@ -5,9 +5,9 @@ import {
 } from "../../actions/library/navigation";
 import { useSearchAction } from "../../actions/library/search";
 import { useSheet } from "../../hooks/use-sheet";
+import { describeSubject, getSubjectName } from "../../labels/library";
 import { Row, type RowProps } from "../row";
 import { ContextMenu } from "../sheet/context-menu";
-import { describeSubject, getSubjectName } from "./labels";
 import { LibraryRowArtwork } from "./library-artwork";
 
 interface SubjectProps {

@@ -15,12 +15,9 @@ import {
 } from "../../actions/downloads/item-actions";
 import { ActionButton } from "../../components/action-button";
 import type { DownloadProps } from "../../components/downloads/download-menu";
-import {
-	downloadStateTones,
-	formatProgress,
-} from "../../components/downloads/download-status";
 import { FactList } from "../../components/facts";
 import { Notice } from "../../components/notice";
+import { downloadStateTones, formatProgress } from "../../labels/downloads";
 import { ProgressRing } from "../../primitives/progress-ring";
 import { HStack, VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";

@@ -2,7 +2,6 @@ import type { DownloadFile, DownloadQueue } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
 import { useGoBackAction } from "../../actions/navigation";
 import type { DownloadProps } from "../../components/downloads/download-menu";
-import { describeProgress } from "../../components/downloads/download-status";
 import { EmptyState } from "../../components/empty-state";
 import { ResourceList } from "../../components/resource/resource-list";
 import {
@@ -13,6 +12,7 @@ import { Row } from "../../components/row";
 import { Screen } from "../../components/screen/screen";
 import { Section } from "../../components/section";
 import type { ConnectionProps } from "../../components/services/service-tab";
+import { describeProgress } from "../../labels/downloads";
 import { DownloadIcon } from "../../primitives/icons";
 import { ProgressBar } from "../../primitives/progress-bar";
 import { VStack } from "../../primitives/stack";

@@ -9,11 +9,11 @@ import {
 	useManualSearchAction,
 	useOpenAddMediaAction,
 } from "../../actions/library/navigation";
-import { getSubjectName } from "../../components/library/labels";
 import { SubjectRow } from "../../components/library/subject-row";
 import { ResourceList } from "../../components/resource/resource-list";
 import type { ConnectionProps } from "../../components/services/service-tab";
 import { useMediaTraits } from "../../hooks/use-media-traits";
+import { getSubjectName } from "../../labels/library";
 import { StatusBadge } from "../../primitives/badge";
 import { SuccessIcon } from "../../primitives/icons";
 import { HStack } from "../../primitives/stack";

@@ -12,7 +12,7 @@ import { ActionIconButton } from "../../../components/action-button";
 import {
 	describeProgress,
 	downloadStateTones,
-} from "../../../components/downloads/download-status";
+} from "../../../labels/downloads";
 import { ProgressBar } from "../../../primitives/progress-bar";
 import { HStack, VStack } from "../../../primitives/stack";
 import {

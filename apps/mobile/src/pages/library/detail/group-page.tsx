@@ -12,10 +12,6 @@ import {
 	DetailHeaderSkeleton,
 } from "../../../components/detail-header";
 import { EmptyState } from "../../../components/empty-state";
-import {
-	describeFileCounts,
-	getGroupTitle,
-} from "../../../components/library/labels";
 import { LibraryArtwork } from "../../../components/library/library-artwork";
 import { ResourceList } from "../../../components/resource/resource-list";
 import { ResourcePage } from "../../../components/resource/resource-view";
@@ -23,6 +19,7 @@ import { ArtworkBackdrop } from "../../../components/screen/backdrop";
 import { Screen } from "../../../components/screen/screen";
 import type { ConnectionProps } from "../../../components/services/service-tab";
 import { useMediaTraits } from "../../../hooks/use-media-traits";
+import { describeFileCounts, getGroupTitle } from "../../../labels/library";
 import { InfoIcon } from "../../../primitives/icons";
 import {
 	getLibraryEntriesResource,

@@ -5,13 +5,10 @@ import {
 	FileStatusLabel,
 	fileStatusAppearances,
 } from "../../../components/library/file-status";
-import {
-	describeFileCounts,
-	getGroupTitle,
-} from "../../../components/library/labels";
 import { LibraryRowArtwork } from "../../../components/library/library-artwork";
 import { Row } from "../../../components/row";
 import { useMediaTraits } from "../../../hooks/use-media-traits";
+import { describeFileCounts, getGroupTitle } from "../../../labels/library";
 import { ProgressBar } from "../../../primitives/progress-bar";
 import { HStack } from "../../../primitives/stack";
 import { Text } from "../../../primitives/text";

@@ -3,10 +3,10 @@ import { useSetQualityProfileAction } from "../../../actions/library/items";
 import { useOpenHistoryAction } from "../../../actions/library/navigation";
 import { OptionSheet } from "../../../components/controls/option-list";
 import { IconTile } from "../../../components/icon-tile";
-import { toProfileOptions } from "../../../components/library/labels";
 import { Row } from "../../../components/row";
 import { RowGroup } from "../../../components/section";
 import { useSheet } from "../../../hooks/use-sheet";
+import { toProfileOptions } from "../../../labels/library";
 import { getAddOptionsResource } from "../../../queries/library/items";
 import { useResource } from "../../../queries/use-resource";
 

@@ -1,7 +1,7 @@
 import type { DownloadItem, DownloadState } from "@palmrack/models";
 import { formatBytes, formatPercent } from "@palmrack/utils";
 import { t } from "i18next";
-import type { Tone } from "../../theme/colors";
+import type { Tone } from "../theme/colors";
 
 const MAX_UNFINISHED_PROGRESS = 0.99;
 
