@@ -10,14 +10,9 @@ import type {
 } from "@palmrack/models";
 import type { ComputeSource } from "./compute";
 import type { Resource } from "./resource";
+import { appendVitalsSample, type VitalsHistory } from "./vitals-history";
 
-const VITALS_HISTORY_MS = 180_000;
-
-export interface NasVitalsHistory {
-	latest: NasVitals;
-	/** Oldest first, ending with `latest`. The server keeps no history, so these are the app's own polls. */
-	samples: NasVitals[];
-}
+export type NasVitalsHistory = VitalsHistory<NasVitals>;
 
 function createNasResource<Data>(
 	connectionId: string,
@@ -91,13 +86,11 @@ export function getNasVitalsResource(
 	return createNasResource<NasVitalsHistory>(
 		connectionId,
 		"vitals",
-		async ({ getCapability, signal }, previousHistory) => {
-			const latest = await getCapability("nas").getVitals({ signal });
-			const samples = [...(previousHistory?.samples ?? []), latest].filter(
-				({ sampledAt }) => latest.sampledAt - sampledAt <= VITALS_HISTORY_MS,
-			);
-			return { latest, samples };
-		},
+		async ({ getCapability, signal }, previousHistory) =>
+			appendVitalsSample(
+				previousHistory,
+				await getCapability("nas").getVitals({ signal }),
+			),
 	);
 }
 
