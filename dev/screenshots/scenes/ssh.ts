@@ -28,6 +28,18 @@ export const scenes: Scene[] = [
 		},
 	},
 	{
+		name: "ssh-terminal-scrollback",
+		path: "/services/ssh",
+		async prepare(page) {
+			await runCommands(page, Array(6).fill("docker ps"));
+			await page.mouse.move(200, 250);
+			await page.mouse.down();
+			await page.mouse.move(200, 550, { steps: 10 });
+			await page.mouse.up();
+			await page.getByRole("button", { name: "Latest" }).waitFor();
+		},
+	},
+	{
 		name: "ssh-terminal-ended",
 		path: "/services/ssh",
 		prepare: (page) => runCommands(page, ["exit"]),
@@ -61,6 +73,15 @@ export const scenes: Scene[] = [
 		name: "ssh-files-menu",
 		path: "/services/ssh?tab=files",
 		prepare: (page) => pressButton(page, "More for notes.md"),
+	},
+	{
+		name: "ssh-files-download",
+		path: "/services/ssh?tab=files",
+		async prepare(page) {
+			await page.getByText("backups").click();
+			await pressButton(page, "More for sonarr-config.tar.gz");
+			await page.getByRole("menuitem", { name: "Download and Share" }).click();
+		},
 	},
 	{
 		name: "ssh-files-new-directory",

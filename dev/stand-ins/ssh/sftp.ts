@@ -4,8 +4,12 @@ import type {
 	RemoteFileHandle,
 	SftpChannel,
 } from "@palmrack/api/src/ssh";
+import { delay } from "es-toolkit";
 import { type FileNode, listChildren } from "./file-tree";
 import { getHomePath, type HostState } from "./host-state";
+
+/** Slow enough that a download shows its progress. */
+const READ_BYTES_PER_MS = 1_000;
 
 function toAttributes({ content, modifiedAt }: FileNode): FileAttributes {
 	return {
@@ -21,7 +25,10 @@ function toAttributes({ content, modifiedAt }: FileNode): FileAttributes {
 function createFileHandle(node: FileNode): RemoteFileHandle {
 	const getContent = () => node.content ?? new Uint8Array();
 	return {
-		read: async (offset, length) => getContent().slice(offset, offset + length),
+		async read(offset, length) {
+			await delay(offset / READ_BYTES_PER_MS);
+			return getContent().slice(offset, offset + length);
+		},
 		async write(offset, bytes) {
 			const content = new Uint8Array(
 				Math.max(getContent().length, offset + bytes.length),

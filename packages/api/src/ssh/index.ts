@@ -5,7 +5,6 @@ export type { SshClientOptions } from "./session-manager";
 export * from "./sftp/remote-path";
 export type * from "./sftp/sftp-channel";
 export type {
-	ByteSink,
 	ByteSource,
 	TransferOptions,
 	TransferProgress,

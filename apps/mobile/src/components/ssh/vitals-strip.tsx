@@ -52,8 +52,11 @@ function MetricColumn({
 	const { t } = useTranslation();
 	const { name, isFraction, getValue } = metric;
 	const formatValue = isFraction ? formatPercent : formatSpeed;
+	// A single sample would draw a stray dot.
+	const trendSamples =
+		history && history.samples.length > 1 ? history.samples : [];
 	return (
-		<VStack accessible style={{ flex: isFraction ? 2 : 3 }}>
+		<VStack accessible gap={0.25} style={{ flex: isFraction ? 2 : 3 }}>
 			<Text
 				variant="caption"
 				tone="secondary"
@@ -73,7 +76,7 @@ function MetricColumn({
 				{history ? formatValue(getValue(history.latest)) : "—"}
 			</Text>
 			<Sparkline
-				points={(history?.samples ?? []).map((sample) => ({
+				points={trendSamples.map((sample) => ({
 					time: sample.sampledAt,
 					value: getValue(sample),
 				}))}

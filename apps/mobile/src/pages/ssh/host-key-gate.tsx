@@ -17,7 +17,10 @@ import type { ConnectionProps } from "../../components/services/service-tab";
 import { Fingerprint } from "../../components/ssh/fingerprint";
 import { Card } from "../../primitives/card";
 import { FingerprintIcon, UntrustedIcon } from "../../primitives/icons-ssh";
+import { VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
+
+const FINGERPRINT_COMMAND = "ssh-keyscan localhost | ssh-keygen -lf -";
 
 interface PresentedKeyProps extends ConnectionProps {
 	fingerprint: string;
@@ -40,9 +43,14 @@ function UnknownKeyPrompt({ connection, fingerprint }: PresentedKeyProps) {
 					/>
 				</Card>
 				<ActionButton action={trustAction} variant="primary" />
-				<Text variant="caption" tone="secondary" isCentered selectable>
-					{t("ssh.hostKey.verifyHint")}
-				</Text>
+				<VStack gap={0.5}>
+					<Text variant="caption" tone="secondary" isCentered>
+						{t("ssh.hostKey.verifyHint")}
+					</Text>
+					<Text variant="monospace" tone="secondary" isCentered selectable>
+						{FINGERPRINT_COMMAND}
+					</Text>
+				</VStack>
 			</EmptyState>
 		</ScrollPage>
 	);

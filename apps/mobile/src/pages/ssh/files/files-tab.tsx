@@ -39,35 +39,37 @@ export function FilesTab({ connection }: ConnectionProps) {
 					/>
 				</HStack>
 			)}
-			<TransferList connectionId={connection.id} />
 		</>
 	);
 	return (
-		<ResourceList
-			// Each directory starts at the top.
-			key={path}
-			state={directory}
-			items={directory.data?.items.filter(
-				({ name }) => showsHiddenFiles || !name.startsWith("."),
-			)}
-			renderItem={(file) => (
-				<FileRow
-					connectionId={connection.id}
-					file={file}
-					onOpenDirectory={setPath}
-				/>
-			)}
-			header={header}
-			shape="square"
-			empty={{
-				icon: DirectoryIcon,
-				title: t(
-					directory.data?.items.length
-						? "ssh.files.onlyHiddenTitle"
-						: "ssh.files.emptyTitle",
-				),
-				message: t("ssh.files.emptyMessage"),
-			}}
-		/>
+		<>
+			<ResourceList
+				// Each directory starts at the top.
+				key={path}
+				state={directory}
+				items={directory.data?.items.filter(
+					({ name }) => showsHiddenFiles || !name.startsWith("."),
+				)}
+				renderItem={(file) => (
+					<FileRow
+						connectionId={connection.id}
+						file={file}
+						onOpenDirectory={setPath}
+					/>
+				)}
+				header={header}
+				shape="square"
+				empty={{
+					icon: DirectoryIcon,
+					title: t(
+						directory.data?.items.length
+							? "ssh.files.onlyHiddenTitle"
+							: "ssh.files.emptyTitle",
+					),
+					message: t("ssh.files.emptyMessage"),
+				}}
+			/>
+			<TransferList connectionId={connection.id} />
+		</>
 	);
 }

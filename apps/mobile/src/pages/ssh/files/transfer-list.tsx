@@ -1,11 +1,13 @@
 import { formatBytes } from "@palmrack/utils";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { IconTile } from "../../../components/icon-tile";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { Row } from "../../../components/row";
-import { RowGroup } from "../../../components/section";
+import { DividedList } from "../../../components/section";
+import { useBarInsets, useContentPadding } from "../../../hooks/use-layout";
 import { IconButton } from "../../../primitives/icon-button";
-import { CloseIcon, DownloadIcon, UploadIcon } from "../../../primitives/icons";
+import { CloseIcon } from "../../../primitives/icons";
 import { ProgressBar } from "../../../primitives/progress-bar";
 import { type Transfer, transfersAtom } from "../../../runtime/transfers";
 
@@ -20,9 +22,6 @@ function TransferRow({ transfer }: { transfer: Transfer }) {
 				transferred: formatBytes(transferredBytes),
 				total: formatBytes(totalBytes),
 			})}
-			leading={
-				<IconTile icon={direction === "download" ? DownloadIcon : UploadIcon} />
-			}
 			trailing={
 				<IconButton
 					icon={CloseIcon}
@@ -37,18 +36,41 @@ function TransferRow({ transfer }: { transfer: Transfer }) {
 	);
 }
 
+/** Floats beside the Services button, so it is seen wherever the list is scrolled. */
 export function TransferList({ connectionId }: { connectionId: string }) {
 	const transfers = useAtomValue(transfersAtom).filter(
 		(transfer) => transfer.connectionId === connectionId,
 	);
+	const { bottom } = useBarInsets();
+	const { paddingHorizontal } = useContentPadding();
 	if (transfers.length === 0) {
 		return null;
 	}
 	return (
-		<RowGroup>
-			{transfers.map((transfer) => (
-				<TransferRow key={transfer.id} transfer={transfer} />
-			))}
-		</RowGroup>
+		<View
+			style={[
+				styles.panel,
+				{ bottom, left: paddingHorizontal, right: paddingHorizontal },
+			]}
+		>
+			<DividedList>
+				{transfers.map((transfer) => (
+					<TransferRow key={transfer.id} transfer={transfer} />
+				))}
+			</DividedList>
+		</View>
 	);
 }
+
+const styles = StyleSheet.create((theme) => ({
+	panel: {
+		position: "absolute",
+		marginBottom: theme.spacing(2),
+		marginRight: theme.layout.servicesButtonSize + theme.spacing(1),
+		paddingLeft: theme.spacing(2),
+		borderWidth: 1,
+		borderColor: theme.colors.divider,
+		borderRadius: theme.radius.card,
+		backgroundColor: theme.colors.raisedSurface,
+	},
+}));

@@ -1,11 +1,13 @@
 import type { RemoteTerminal } from "@palmrack/api/src/ssh";
 import { terminalFontSizeAtom } from "@palmrack/state/src/ssh";
+import { noop } from "es-toolkit";
 import { useAtomValue } from "jotai";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { useIsVisible } from "../../../hooks/use-is-visible";
 import { useSheet } from "../../../hooks/use-sheet";
 import { Button } from "../../../primitives/button";
 import { playImpactHaptic } from "../../../primitives/haptics";
@@ -28,7 +30,10 @@ export function TerminalViewport({ terminal, onPress }: TerminalViewportProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const palette = terminalPalettes[useUnistyles().theme.scheme];
-	const frame = useSyncExternalStore(terminal.subscribe, terminal.getFrame);
+	const frame = useSyncExternalStore(
+		useIsVisible() ? terminal.subscribe : () => noop,
+		terminal.getFrame,
+	);
 	const fontSize = useAtomValue(terminalFontSizeAtom);
 	const [area, setArea] = useState({ width: 0, height: 0 });
 	const [cellWidth, setCellWidth] = useState(0);
