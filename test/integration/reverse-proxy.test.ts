@@ -1,6 +1,13 @@
 import { type ClientConnection, testHost } from "@palmrack/api";
 import type { Login, NetworkState } from "@palmrack/models";
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import {
+	afterAll,
+	beforeAll,
+	describe,
+	expect,
+	it,
+	onTestFinished,
+} from "vitest";
 import { createDownloadDriver } from "../support/download-driver";
 import { createDownloadsClient } from "../support/download-fixtures";
 import {
@@ -27,7 +34,6 @@ function addLogin(url: string, { username, password }: Login): string {
 	return url.replace("//", `//${username}:${encodeURIComponent(password)}@`);
 }
 
-// The other three clients need the `Authorization` header themselves.
 describe.each(["qbittorrent", "deluge", "sabnzbd"] as const)(
 	"real %s behind nginx",
 	(kind) => {
@@ -146,5 +152,28 @@ describe.each(["qbittorrent", "deluge", "sabnzbd"] as const)(
 
 			expect(await client.getStatus()).toEqual(STATUS);
 		});
+	},
+);
+
+// These clients need the `Authorization` header themselves, so the proxy has no login.
+it.each(["nzbget", "transmission", "rtorrent"] as const)(
+	"real %s accepts its own Basic login through nginx",
+	async (kind) => {
+		const server = await startDownloadServer(kind, {
+			secret: generatePassword(),
+		});
+		onTestFinished(server.stop);
+		const proxy = await startReverseProxy(server.url);
+		onTestFinished(proxy.stop);
+		const driver = createDownloadDriver(
+			createDownloadsClient(server, {
+				transport: createTrustingTransport(proxy.certificate),
+				connection: { primaryUrl: proxy.httpUrl, allowSelfSigned: true },
+			}),
+		);
+
+		const job = await driver.addJob();
+
+		expect(await driver.listTitles()).toContain(job.title);
 	},
 );
