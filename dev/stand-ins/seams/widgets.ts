@@ -1,3 +1,8 @@
+import { createBackgroundScheduler, createWidgetPublisher } from "../widgets";
+
 export function createWidgetStandIns() {
-	return {};
+	return {
+		widgetPublisher: createWidgetPublisher(),
+		backgroundScheduler: createBackgroundScheduler(),
+	};
 }

@@ -35,6 +35,7 @@ export class SnapshotStore {
 		string,
 		CachedSnapshot<unknown>
 	>();
+	private readonly listeners = new Set<() => void>();
 	private readonly scheduleFlush = throttle(
 		() => this.flush(),
 		WRITE_INTERVAL_MS,
@@ -67,6 +68,13 @@ export class SnapshotStore {
 	): void {
 		this.pendingSnapshots.set(`${connectionId}/${resource}`, snapshot);
 		this.scheduleFlush();
+		this.notifyListeners();
+	}
+
+	/** Calls `listener` after each write and removal. Returns the unsubscribe function. */
+	subscribe(listener: () => void): () => void {
+		this.listeners.add(listener);
+		return () => this.listeners.delete(listener);
 	}
 
 	flush(): void {
@@ -83,10 +91,18 @@ export class SnapshotStore {
 	removeConnection(connectionId: string): void {
 		this.flush();
 		removeKeysWithPrefix(this.storage, `${connectionId}/`);
+		this.notifyListeners();
 	}
 
 	clear(): void {
 		this.pendingSnapshots.clear();
 		this.storage.clearAll();
+		this.notifyListeners();
+	}
+
+	private notifyListeners(): void {
+		for (const listener of this.listeners) {
+			listener();
+		}
 	}
 }

@@ -1,5 +1,7 @@
 import type { WidgetDependencies } from "../../seams/widgets";
+import { backgroundScheduler } from "../background-scheduler";
+import { widgetPublisher } from "../widgets/publisher";
 
 export function createWidgetDependencies(): WidgetDependencies {
-	return {};
+	return { widgetPublisher, backgroundScheduler };
 }
