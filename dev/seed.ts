@@ -5,6 +5,7 @@ import { type ConnectionDraft, saveConnectionAtom } from "@palmrack/state";
 import { trustHostKeyAtom } from "@palmrack/state/src/ssh";
 import type { FakeLogin } from "@palmrack/test/fake-server/fake-service";
 import { DEV_LOGIN, type DevService } from "./environment";
+import { seedRecentAlerts } from "./seed-alerts";
 import { LIVED_IN_PAGES, seedDashboard } from "./seed-dashboard";
 import { HOME_SSID } from "./stand-ins/network-monitor";
 import { HOST_KEY_FINGERPRINT, HOST_NAME } from "./stand-ins/ssh/host-state";
@@ -54,4 +55,5 @@ export function seedApp(runtime: AppRuntime, services: DevService[]): void {
 	}
 	addSshConnection(runtime, DEV_LOGIN);
 	seedDashboard(runtime, LIVED_IN_PAGES);
+	seedRecentAlerts(runtime);
 }

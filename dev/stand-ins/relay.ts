@@ -61,8 +61,9 @@ export class RelayStandIn {
 	}
 
 	/** Emits the alert that the real relay derives from a service's `payload`. */
-	receiveWebhook(webhookSecret: string, payload: unknown): Alert | undefined {
-		const [connectionId = ""] = webhookSecret.split(".");
+	receiveWebhook(webhookUrl: string, payload: unknown): Alert | undefined {
+		const [, connectionId = ""] =
+			/\/webhooks\/([\w-]+)\./.exec(webhookUrl) ?? [];
 		const content = toAlertContent(v.parse(webhookPayloadSchema, payload));
 		return content && this.emitAlert(connectionId, content);
 	}

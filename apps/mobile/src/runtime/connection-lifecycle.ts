@@ -14,6 +14,8 @@ import {
 	saveConnectionAtom,
 	writeConnectionAtom,
 } from "@palmrack/state";
+import { removeConnectionAlerts } from "./alerts/cleanup";
+import { unregisterDevice } from "./alerts/registration";
 import type { AppRuntime } from "./app-runtime";
 
 import { addDefaultCards } from "./card-catalog";
@@ -69,6 +71,7 @@ export async function deleteConnection(
 	runtime.store.set(dashboardAtom, (dashboard) =>
 		removeCards(dashboard, (card) => card.connectionId === connectionId),
 	);
+	removeConnectionAlerts(runtime, connectionId);
 	await runtime.store.set(deleteConnectionAtom, connectionId);
 	runtime.clients.removeClient(connectionId);
 	removeCachedData(runtime, connectionId);
@@ -80,6 +83,7 @@ export async function deleteAllData(runtime: AppRuntime): Promise<void> {
 	await Promise.all(
 		store.get(connectionsAtom).map(({ id }) => deleteConnection(runtime, id)),
 	);
+	unregisterDevice(runtime);
 	await clearAppStore(store, dependencies);
 	queryClient.removeQueries();
 	snapshots.clear();

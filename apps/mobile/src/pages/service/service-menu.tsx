@@ -3,6 +3,7 @@ import { getHealthAtom } from "@palmrack/state";
 import { joinFacts } from "@palmrack/utils";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { useOpenAlertSettingsAction } from "../../actions/alerts";
 import { useOpenWebAppAction } from "../../actions/connections";
 import {
 	useEditConnectionAction,
@@ -18,7 +19,11 @@ import { MenuIcon } from "../../primitives/icons";
 function ServiceMenu({ connection }: ConnectionProps) {
 	const { version } = useAtomValue(getHealthAtom(connection.id));
 	const groups = [
-		[useOpenWebAppAction(connection), useEditConnectionAction(connection.id)],
+		[
+			useOpenWebAppAction(connection),
+			useOpenAlertSettingsAction(connection),
+			useEditConnectionAction(connection.id),
+		],
 		[useGoHomeAction()],
 	];
 	return (

@@ -35,6 +35,11 @@ export function findRegisteredDevice({
 	};
 }
 
+/** Deletes the stored registration on its relay. The request runs in the background, and a failure is ignored. */
+export function unregisterDevice(runtime: AppRuntime): void {
+	void findRegisteredDevice(runtime)?.gateway.unregister().catch(noop);
+}
+
 async function requestToken(
 	{ store, dependencies }: AppRuntime,
 	vapidPublicKey: string,
@@ -89,8 +94,8 @@ export async function registerDevice(
 	// `relayUrlAtom` is null when all data was deleted during the requests.
 	if (store.get(relayUrlAtom)) {
 		if (!previousId) {
-			// The previous relay is left only now, so a mistyped address loses no subscription.
-			void findRegisteredDevice(runtime)?.gateway.unregister().catch(noop);
+			// This follows the new registration, so a mistyped address loses no subscription.
+			unregisterDevice(runtime);
 		}
 		if (relayDeviceId !== previousId) {
 			store.set(alertCursorAtom, { displayedIds: [] });

@@ -15,6 +15,8 @@ export interface SubscriptionProblem {
 	error: unknown;
 }
 
+export const isPermissionDeniedAtom = atom(false);
+
 export const pushProblemAtom = atom<PushProblem>();
 
 /** Keyed by connection id. */

@@ -1,12 +1,17 @@
 import { MIN_REFRESH_SECONDS, preferencesSchema } from "@palmrack/models";
 import { connectionsAtom, preferencesAtom } from "@palmrack/state";
+import { hasAlertEventsAtom } from "@palmrack/state/src/alerts";
 import { useRouter } from "expo-router";
 import { useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { RowGroup, Section } from "../../../components/section";
 import { useSheet } from "../../../hooks/use-sheet";
-import { RefreshIcon, ServicesIcon } from "../../../primitives/icons";
+import {
+	AlertIcon,
+	RefreshIcon,
+	ServicesIcon,
+} from "../../../primitives/icons";
 import { SettingsRow } from "../settings-row";
 import { ValueSheet } from "../value-sheet";
 
@@ -15,6 +20,7 @@ export function ServicesSection() {
 	const router = useRouter();
 	const { openSheet } = useSheet();
 	const connectionCount = useAtomValue(connectionsAtom).length;
+	const hasAlerts = useAtomValue(hasAlertEventsAtom);
 	const [{ refreshSeconds }, updatePreferences] = useAtom(preferencesAtom);
 	const rule = t("settings.refresh.rule", { minimum: MIN_REFRESH_SECONDS });
 	const editRefreshInterval = () =>
@@ -46,6 +52,12 @@ export function ServicesSection() {
 					subtitle={t("settings.connectionCount", { count: connectionCount })}
 					icon={ServicesIcon}
 					run={() => router.push("/connections")}
+				/>
+				<SettingsRow
+					label={t("alerts.title")}
+					subtitle={t(hasAlerts ? "alerts.on" : "alerts.off")}
+					icon={AlertIcon}
+					run={() => router.push("/settings/alerts")}
 				/>
 				<SettingsRow
 					label={t("settings.refresh.title")}

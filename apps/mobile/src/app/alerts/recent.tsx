@@ -1,0 +1,1 @@
+export { RecentAlertsPage as default } from "../../pages/settings/alerts/recent-alerts";
