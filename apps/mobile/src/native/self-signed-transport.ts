@@ -6,11 +6,18 @@ import {
 	toNetworkError,
 } from "@palmrack/api";
 import { mapKeys } from "es-toolkit";
-import BlobUtil from "react-native-blob-util";
+import BlobUtil, { type FetchBlobResponse } from "react-native-blob-util";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
 
 /** Longer than any request's own timeout, which aborts through the signal. */
 const NATIVE_TIMEOUT_MS = 600_000;
+
+/** On iOS the library can miss the `rnfb-response` header, and then returns valid UTF-8 as text. */
+function decodeBody({ type, data }: FetchBlobResponse): Uint8Array {
+	return type === "utf8"
+		? new TextEncoder().encode(data)
+		: toByteArray(data ?? "");
+}
 
 /** Sends `request` without verifying the certificate. expo/fetch has no such option. */
 export async function sendSelfSignedRequest({
@@ -21,6 +28,10 @@ export async function sendSelfSignedRequest({
 	signal,
 	onHeaders,
 }: TransportRequest): Promise<TransportResponse> {
+	// An aborted signal fires no further event.
+	if (signal.aborted) {
+		throw toNetworkError(signal.reason);
+	}
 	// Bodies cross the native boundary as Base64. The library strips the ";base64" suffix.
 	const task = BlobUtil.config({
 		trusty: true,
@@ -57,7 +68,7 @@ export async function sendSelfSignedRequest({
 				responseHeaders,
 				(_value, name) => name.toLowerCase(),
 			),
-			body: toByteArray(response.data ?? ""),
+			body: decodeBody(response),
 		};
 	} catch (error) {
 		throw isTooLarge
