@@ -28,7 +28,11 @@ export function VStack({
 		flex: isFlexible ? 1 : undefined,
 		flexWrap: isWrapping ? "wrap" : undefined,
 	};
-	return <View style={[stackStyle, style]} {...props} />;
+	// Hiding a flattened view would detach its native children and attach them to a new parent.
+	const isCollapsable = props["aria-hidden"] === undefined;
+	return (
+		<View collapsable={isCollapsable} style={[stackStyle, style]} {...props} />
+	);
 }
 
 /** Lays its children out side by side, centred vertically. */
