@@ -81,6 +81,7 @@ function createBaseConfig(
 					dark: { backgroundColor: DARK_BACKGROUND },
 				},
 			],
+			resolvePath("plugins/with-http-client.js"),
 			resolvePath("plugins/with-network-security.js"),
 			resolvePath("plugins/with-self-signed-trust.js"),
 		],

@@ -1,3 +1,4 @@
+import { RELEASE_SEARCH_TIMEOUT_MS } from "@palmrack/api/src/http/service-request";
 import { describe, expect, it } from "vitest";
 import {
 	readAndroidManifest,
@@ -6,6 +7,8 @@ import {
 } from "./native-project";
 
 describe("Android", () => {
+	const readSource = (relativePath: string) =>
+		readGeneratedFile(`android/app/src/main/java/app/palmrack/${relativePath}`);
 	const readSecurityConfig = () =>
 		readGeneratedFile(
 			"android/app/src/main/res/xml/network_security_config.xml",
@@ -32,15 +35,36 @@ describe("Android", () => {
 	);
 
 	it("sets the trust manager for self-signed requests", () => {
-		expect(
-			readGeneratedFile(
-				"android/app/src/main/java/app/palmrack/MainApplication.kt",
-			),
-		).toContain("sharedTrustManager =");
+		expect(readSource("MainApplication.kt")).toContain("sharedTrustManager =");
+	});
+
+	it("creates its OkHttp clients with HttpClientFactory", () => {
+		expect(readSource("MainApplication.kt")).toContain(
+			"app.palmrack.http.HttpClientFactory.createClient(",
+		);
+		expect(readSource("http/HttpClientFactory.java")).toContain(
+			"package app.palmrack.http;",
+		);
 	});
 });
 
 describe("iOS", () => {
+	const readAppDelegate = () =>
+		readGeneratedFile("ios/Palmrack/AppDelegate.swift");
+
+	it("disables the HTTP disk cache", () => {
+		expect(readAppDelegate()).toContain("diskCapacity: 0");
+	});
+
+	it("raises the native timeout above a release search's", () => {
+		const [, timeoutSeconds] =
+			/timeoutIntervalForRequest = (\d+)/.exec(readAppDelegate()) ?? [];
+
+		expect(Number(timeoutSeconds) * 1000).toBeGreaterThan(
+			RELEASE_SEARCH_TIMEOUT_MS,
+		);
+	});
+
 	it("allows cleartext HTTP to any address", () => {
 		expect(readPlist().NSAppTransportSecurity).toEqual({
 			NSAllowsArbitraryLoads: true,

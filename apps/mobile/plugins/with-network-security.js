@@ -1,10 +1,5 @@
-const { mkdir, writeFile } = require("node:fs/promises");
-const path = require("node:path");
-const {
-	AndroidConfig,
-	withAndroidManifest,
-	withDangerousMod,
-} = require("expo/config-plugins");
+const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
+const { withAndroidFile } = require("./with-android-file");
 
 const NETWORK_SECURITY_CONFIG = `<?xml version="1.0" encoding="utf-8"?>
 <network-security-config>
@@ -16,19 +11,6 @@ const NETWORK_SECURITY_CONFIG = `<?xml version="1.0" encoding="utf-8"?>
 	</base-config>
 </network-security-config>
 `;
-
-async function writeSecurityConfig(mod) {
-	const directory = path.join(
-		mod.modRequest.platformProjectRoot,
-		"app/src/main/res/xml",
-	);
-	await mkdir(directory, { recursive: true });
-	await writeFile(
-		path.join(directory, "network_security_config.xml"),
-		NETWORK_SECURITY_CONFIG,
-	);
-	return mod;
-}
 
 function referenceSecurityConfig(mod) {
 	const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
@@ -42,6 +24,10 @@ function referenceSecurityConfig(mod) {
 /** Lets Android release builds use HTTP on a LAN, and trust the CAs that the user installed. */
 module.exports = (config) =>
 	withAndroidManifest(
-		withDangerousMod(config, ["android", writeSecurityConfig]),
+		withAndroidFile(
+			config,
+			"res/xml/network_security_config.xml",
+			NETWORK_SECURITY_CONFIG,
+		),
 		referenceSecurityConfig,
 	);

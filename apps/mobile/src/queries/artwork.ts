@@ -7,7 +7,7 @@ import { getIsOfflineAtom } from "../hooks/use-connections";
 import type { AppRuntime } from "../runtime/app-runtime";
 import { useRuntime } from "../runtime/runtime-context";
 
-/** OkHttp runs 5 requests per host, so 4 leaves one for lists and commands. */
+/** Leaves a server's other connections free for lists and commands. */
 const MAX_CONCURRENT_DOWNLOADS = 4;
 
 const getDownloadLimit = memoize((_connectionId: string) =>

@@ -104,3 +104,15 @@ describe("a write that was refused before execution", () => {
 		expect(findRequests("/pause")).toHaveLength(2);
 	});
 });
+
+describe("the transport's isWrite flag", () => {
+	it("is set for a write, and not for the probe before it", async () => {
+		const { http, requests } = createMemoryClient();
+
+		await http.write(PAUSE);
+
+		expect(requests.filter(({ isWrite }) => isWrite)).toMatchObject([
+			{ url: PAUSE_URL },
+		]);
+	});
+});

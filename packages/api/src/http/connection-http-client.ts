@@ -75,7 +75,7 @@ export class ConnectionHttpClient implements HttpClient {
 	async write(request: ServiceRequest): Promise<ServiceResponse> {
 		const { host } = await this.selector.getSelection();
 		try {
-			return await this.sendToHost(host, request);
+			return await this.sendToHost(host, { ...request, isWrite: true });
 		} catch (error) {
 			if (!(error instanceof ServiceError)) {
 				throw error;

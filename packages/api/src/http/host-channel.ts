@@ -78,6 +78,7 @@ export class HostChannel {
 			signal,
 			onHeaders,
 			webSocket,
+			isWrite,
 			sessionToken = "",
 		}: ChannelRequest,
 		cookieJar: CookieJar,
@@ -95,6 +96,7 @@ export class HostChannel {
 				headers: buildHeaders({ body, headers }, cookieJar),
 				body: body?.content,
 				allowSelfSigned: this.config.allowSelfSigned,
+				isWrite,
 				signal,
 				onHeaders,
 			};

@@ -21,6 +21,8 @@ export interface ServiceRequest extends ReadOptions {
 	/** The token from a login that an authenticator has added. It is removed from error details. */
 	sessionToken?: string;
 	timeoutMs?: number;
+	/** Set by `HttpClient.write`. */
+	isWrite?: boolean;
 	/** Statuses that the caller handles itself, so they are not mapped to errors. */
 	acceptedStatuses?: number[];
 	/** Sends a message on a WebSocket at `path`. Its reply becomes the response body. */

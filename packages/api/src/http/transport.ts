@@ -9,6 +9,8 @@ export interface TransportRequest {
 	headers: Record<string, string>;
 	body?: Uint8Array<ArrayBuffer>;
 	allowSelfSigned: boolean;
+	/** True when the request has side effects, so the transport must not retry it. */
+	isWrite?: boolean;
 	signal: AbortSignal;
 	/** Called when the response headers arrive, before the body. */
 	onHeaders?: () => void;
