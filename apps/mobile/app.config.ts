@@ -52,6 +52,7 @@ function createBaseConfig(
 				"android.permission.READ_EXTERNAL_STORAGE",
 				"android.permission.WRITE_EXTERNAL_STORAGE",
 				"android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
+				"android.permission.SYSTEM_ALERT_WINDOW",
 			],
 		},
 		plugins: [
@@ -70,6 +71,7 @@ function createBaseConfig(
 						"Palmrack reads the Wi-Fi name to choose your server's home address. It never uses your position.",
 					locationAlwaysAndWhenInUsePermission: false,
 					locationAlwaysPermission: false,
+					motionUsagePermission: false,
 				},
 			],
 			[
@@ -110,6 +112,16 @@ function addCrashlytics(config: ExpoConfig): ExpoConfig {
 		},
 		plugins: [
 			...(config.plugins ?? []),
+			// Firebase's Swift pods cannot be linked as static libraries.
+			[
+				"expo-build-properties",
+				{
+					ios: {
+						useFrameworks: "static",
+						forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"],
+					},
+				},
+			],
 			["@react-native-firebase/app", { ios: { disableSPM: true } }],
 			"@react-native-firebase/crashlytics",
 			"./plugins/with-firebase-configure.js",
