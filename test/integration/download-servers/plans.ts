@@ -56,6 +56,11 @@ function planNzbget({
 	const config = `MainDir=${directory}
 DestDir=${directory}/complete
 InterDir=${directory}/incomplete
+QueueDir=${directory}/queue
+NzbDir=${directory}/nzb
+TempDir=${directory}/tmp
+ScriptDir=${directory}/scripts
+LogFile=${directory}/nzbget.log
 ControlIP=127.0.0.1
 ControlPort=${port}
 ControlUsername=${username}
