@@ -92,7 +92,7 @@ export { default as SpeedIcon } from "iconsax-react-nativejs/dist/esm/Speedomete
 export {
 	default as StopIcon,
 	default as UncheckedIcon,
-} from "iconsax-react-nativejs/dist/esm/Stop";
+} from "iconsax-react-nativejs/dist/esm/StopCircle";
 export { default as SubtitleIcon } from "iconsax-react-nativejs/dist/esm/Subtitle";
 export { default as CategoryIcon } from "iconsax-react-nativejs/dist/esm/Tag";
 export { default as QueueIcon } from "iconsax-react-nativejs/dist/esm/Task";
