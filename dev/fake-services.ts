@@ -1,6 +1,10 @@
 import type { AccountUrls } from "@palmrack/api";
 import { serviceKinds } from "@palmrack/models";
-import type { FakeFactory } from "@palmrack/test/fake-server/fake-service";
+import type {
+	FakeFactory,
+	FakeService,
+} from "@palmrack/test/fake-server/fake-service";
+import { createLinkedStack } from "@palmrack/test/fake-server/linked-stack";
 import { listen } from "@palmrack/test/fake-server/listen";
 import {
 	createPlexAccountFake,
@@ -24,8 +28,9 @@ export function startFakeServices({
 	host,
 	firstPort,
 }: FakeServicesOptions): Promise<DevService[]> {
-	const fakes = Object.values<FakeFactory>(fakeFactories).map((createFake) =>
-		createFake(DEV_LOGIN),
+	const linkedFakes: Record<string, FakeService> = createLinkedStack(DEV_LOGIN);
+	const fakes = Object.entries<FakeFactory>(fakeFactories).map(
+		([kind, createFake]) => linkedFakes[kind] ?? createFake(DEV_LOGIN),
 	);
 	setInterval(() => {
 		for (const fake of fakes) {

@@ -15,7 +15,7 @@ const MIB = 1024 ** 2;
 const HOUR_MS = 3_600_000;
 const HISTORY_COUNT = 14;
 const FIRST_HISTORY_INDEX = 20;
-const CATEGORIES = { sonarr: "tv", radarr: "movies", lidarr: "music" };
+export const CATEGORIES = { sonarr: "tv", radarr: "movies", lidarr: "music" };
 const RELEASE_SUFFIXES = [
 	"1080p.WEB-DL.H.264-TIDE",
 	"2160p.WEB-DL.H.265-LUMEN",

@@ -83,6 +83,7 @@ function toAlbumFields({ media }: OmbiAlbumRow, cover: string) {
 	return {
 		requestType: 2,
 		foreignAlbumId: media.musicBrainzId,
+		foreignArtistId: media.artistMusicBrainzId,
 		artistName: media.artistName,
 		releaseDate: `${media.year}-01-01T00:00:00`,
 		cover,

@@ -49,6 +49,7 @@ export interface OmbiAlbumRow extends OmbiBaseRow {
 	media: {
 		title: string;
 		artistName: string;
+		artistMusicBrainzId: string;
 		year: number;
 		musicBrainzId: string;
 	};
@@ -114,8 +115,12 @@ export function addRequestRow(
 
 function createAlbumRows(): OmbiAlbumRow[] {
 	return libraryArtists
-		.flatMap(({ name, albums }) =>
-			albums.map((album) => ({ ...album, artistName: name })),
+		.flatMap(({ name, musicBrainzId, albums }) =>
+			albums.map((album) => ({
+				...album,
+				artistName: name,
+				artistMusicBrainzId: musicBrainzId,
+			})),
 		)
 		.filter(({ title }) => title === "Blue Hour")
 		.map((media, index) => ({

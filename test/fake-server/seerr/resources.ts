@@ -37,6 +37,7 @@ function toMediaResource({
 	is4k,
 	mediaStatusCode = MEDIA_STATUS_CODES[status],
 	download,
+	libraryItemId,
 }: SeerrRequest) {
 	const downloads =
 		download && status === "approved"
@@ -53,6 +54,8 @@ function toMediaResource({
 		tvdbId: isSeries(media) ? media.tvdbId : null,
 		status: is4k ? UNKNOWN_MEDIA_STATUS_CODE : mediaStatusCode,
 		status4k: is4k ? mediaStatusCode : UNKNOWN_MEDIA_STATUS_CODE,
+		externalServiceId: is4k ? null : (libraryItemId ?? null),
+		externalServiceId4k: is4k ? (libraryItemId ?? null) : null,
 		downloadStatus: is4k ? [] : downloads,
 		downloadStatus4k: is4k ? downloads : [],
 	};

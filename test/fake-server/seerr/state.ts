@@ -19,6 +19,8 @@ export interface SeerrRequest extends CatalogRequest {
 	/** Replaces the media status code that follows from `status`. */
 	mediaStatusCode?: number;
 	download?: { sizeBytes: number; progress: number };
+	/** The title's id in Sonarr or Radarr. */
+	libraryItemId?: number;
 }
 
 export interface SeerrState {

@@ -43,6 +43,7 @@ export function addDownload(
 	const download = { ...fields, id: getNextId(state.queue) };
 	state.queue.push(download);
 	recordHistory(state, "grabbed", download, download.addedAt);
+	state.downloadListener?.onGrab(download);
 	return download;
 }
 
@@ -67,6 +68,7 @@ export function importDownload(
 	}
 	recordHistory(state, "imported", { ...download, locations });
 	removeDownload(state, download);
+	state.downloadListener?.onImport({ ...download, locations });
 }
 
 /** A download restarts when it completes, so that the queue keeps moving. */

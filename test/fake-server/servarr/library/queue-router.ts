@@ -142,6 +142,7 @@ export function createQueueRouter(
 		removeDownload(state, download);
 		if (query.removeFromClient !== "false") {
 			state.deletedDownloadIds.push(download.downloadId);
+			state.downloadListener?.onDelete(download);
 		}
 		if (query.blocklist === "true") {
 			state.blocklist.push(download.releaseName);

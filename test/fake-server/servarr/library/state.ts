@@ -80,6 +80,11 @@ export interface FakeCommand {
 }
 
 export interface LibraryState extends ServarrSystemState {
+	/** Set by the linked stack. `onDelete` reports a removal that also deletes the client's data. */
+	downloadListener?: Record<
+		"onGrab" | "onImport" | "onDelete",
+		(download: FakeDownload) => void
+	>;
 	items: FakeItem[];
 	queue: FakeDownload[];
 	history: FakeHistoryEvent[];
