@@ -12,6 +12,7 @@ type CardSpec = [type: CardType, connectionId?: string, size?: CardSize];
 export const LIVED_IN_PAGES: CardSpec[][] = [
 	[
 		["upcoming", "sonarr"],
+		["attention"],
 		["downloads", "sabnzbd"],
 		["completeness", "radarr", "small"],
 		["vitals", "unraid", "small"],

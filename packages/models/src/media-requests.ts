@@ -51,7 +51,11 @@ export interface MediaRequest {
 	progress?: number;
 	tmdbId?: number;
 	tvdbId?: number;
+	/** The album's id. */
 	musicBrainzId?: string;
+	artistMusicBrainzId?: string;
+	/** The title's id in the library manager that received the request, on a service that reports it. */
+	libraryItemId?: string;
 }
 
 /** One row offset for each server-side list that a page is merged from. */

@@ -4,7 +4,7 @@ import type { AppStore } from "./app-store";
 import { createConnectionAtoms } from "./persisted-atom";
 
 /** A client can still report an item as running for a few seconds after pausing it. */
-const PAUSE_REPORT_LAG_MS = 10_000;
+export const PAUSE_REPORT_LAG_MS = 10_000;
 
 const queuePauseSchema = v.object({
 	itemIds: v.array(v.string()),

@@ -4,6 +4,7 @@ import type {
 	DownloadQueue,
 	List,
 } from "@palmrack/models";
+import { reconcileCombinedPause } from "@palmrack/state/src/combined-pause";
 import {
 	getQueuePauseAtom,
 	reconcileQueuePause,
@@ -52,6 +53,7 @@ export function getDownloadQueueResource(
 		async fetch({ getCapability, runtime: { store }, signal }, previousQueue) {
 			const queue = await getCapability("downloads").getQueue({ signal });
 			reconcileQueuePause(store, connectionId, queue.items);
+			reconcileCombinedPause(store, connectionId, queue.isPaused);
 			const pause = store.get(getQueuePauseAtom(connectionId));
 			return {
 				...queue,

@@ -12,6 +12,7 @@ import {
 	type TmdbRef,
 } from "@palmrack/models";
 import { maxBy } from "es-toolkit";
+import { getFirstPageResource } from "./first-page";
 import {
 	createOptimisticUpdate,
 	type OptimisticUpdate,
@@ -111,15 +112,18 @@ export function createStatusUpdates(
 ): OptimisticUpdate[] {
 	const applyStatus = (request: MediaRequest) =>
 		request.id === requestId ? { ...request, status } : request;
-	const listUpdates = FILTERS.map((filter) =>
-		createPagedOptimisticUpdate(
-			getRequestListResource(connectionId, filter),
-			(requests) =>
-				requests
-					.map(applyStatus)
-					.filter((request) => matchesRequestFilter(request, filter)),
-		),
-	);
+	const listUpdates = FILTERS.flatMap((filter) => {
+		const resource = getRequestListResource(connectionId, filter);
+		const updateItems = (requests: MediaRequest[]) =>
+			requests
+				.map(applyStatus)
+				.filter((request) => matchesRequestFilter(request, filter));
+		const pagedUpdate = createPagedOptimisticUpdate(resource, updateItems);
+		return [
+			pagedUpdate,
+			createOptimisticUpdate(getFirstPageResource(resource), pagedUpdate.apply),
+		];
+	});
 	return [
 		...listUpdates,
 		createOptimisticUpdate(

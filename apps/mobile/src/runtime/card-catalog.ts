@@ -12,6 +12,7 @@ import { createId } from "@palmrack/state";
 
 /** The capabilities that can feed each card type. A type without any covers every service. */
 const cardCapabilities: Record<CardType, CapabilityName[]> = {
+	attention: [],
 	downloads: ["downloads"],
 	requests: ["mediaRequests"],
 	upcoming: ["library"],

@@ -1,5 +1,6 @@
 import type { DownloadSource } from "@palmrack/api";
 import type { Connection, DownloadQueue } from "@palmrack/models";
+import { clearCombinedPause } from "@palmrack/state/src/combined-pause";
 import { getQueuePauseAtom } from "@palmrack/state/src/downloads";
 import { union } from "es-toolkit";
 import { useTranslation } from "react-i18next";
@@ -43,16 +44,18 @@ function createQueueUpdate(
 	);
 }
 
-async function pauseQueue(
+/** Returns the ids of the items that it paused individually. */
+export async function pauseQueue(
 	{ getCapability, runtime: { store } }: ServiceAccess,
 	connectionId: string,
-): Promise<void> {
+): Promise<string[]> {
 	const pauseAtom = getQueuePauseAtom(connectionId);
 	const itemIds = await getCapability("downloads").pauseAll();
 	store.set(pauseAtom, {
 		itemIds: union(store.get(pauseAtom).itemIds, itemIds),
 		pausedAt: Date.now(),
 	});
+	return itemIds;
 }
 
 async function resumeQueue(
@@ -65,6 +68,7 @@ async function resumeQueue(
 		pause.itemIds.length > 0 ? pause.itemIds : undefined,
 	);
 	store.set(pauseAtom, { ...pause, itemIds: [] });
+	clearCombinedPause(store, connectionId);
 }
 
 /** Pause All, or Resume All when `isPaused` is true. Resume All starts only what Pause All stopped. */
@@ -81,10 +85,11 @@ export function useToggleQueueAction(
 		getOptimisticUpdates: () => [
 			createQueueUpdate(connectionId, { isPaused: !isPaused }),
 		],
-		mutate: (access) =>
-			isPaused
+		async mutate(access) {
+			await (isPaused
 				? resumeQueue(access, connectionId)
-				: pauseQueue(access, connectionId),
+				: pauseQueue(access, connectionId));
+		},
 		invalidates: [getDownloadQueueResource(connectionId)],
 	});
 }

@@ -5,7 +5,7 @@ import {
 	joinFacts,
 	splitReleaseName,
 } from "@palmrack/utils";
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
 	useOpenDownloadAction,
@@ -52,6 +52,8 @@ function ItemCaption({ item, tags }: { item: DownloadItem; tags?: string }) {
 interface DownloadRowProps extends DownloadProps {
 	/** Only inside a `ReorderableList`. */
 	hasDragHandle?: boolean;
+	/** Replaces the release name. `leading` moves the pause button to the trailing edge. */
+	heading?: { title: string; tags: string; leading: ReactNode };
 }
 
 /** Memoized, so a poll renders only the rows whose `item` it replaced. */
@@ -59,36 +61,43 @@ export const DownloadRow = memo(function DownloadRow({
 	connection,
 	item,
 	hasDragHandle,
+	heading,
 }: DownloadRowProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const toggleAction = useToggleDownloadAction(connection.id, item);
 	const openAction = useOpenDownloadAction(connection.id, item.id);
-	const { title, tags } = splitReleaseName(item.title);
+	const { title, tags } = heading ?? splitReleaseName(item.title);
+	const toggleButton = (
+		<Pressable
+			aria-label={t("downloads.actionFor", {
+				action: toggleAction.label,
+				title,
+			})}
+			disabled={toggleAction.isDisabled}
+			onPress={toggleAction.run}
+		>
+			<ProgressRing
+				progress={item.progress}
+				size={layout.touchTarget}
+				tone={downloadStateTones[item.state]}
+			>
+				<Icon glyph={toggleAction.icon} size={16} isBold />
+			</ProgressRing>
+		</Pressable>
+	);
 	return (
 		<HStack gap={1.5}>
-			<Pressable
-				aria-label={t("downloads.actionFor", {
-					action: toggleAction.label,
-					title,
-				})}
-				disabled={toggleAction.isDisabled}
-				onPress={toggleAction.run}
-			>
-				<ProgressRing
-					progress={item.progress}
-					size={layout.touchTarget}
-					tone={downloadStateTones[item.state]}
-				>
-					<Icon glyph={toggleAction.icon} size={16} isBold />
-				</ProgressRing>
-			</Pressable>
+			{!heading && toggleButton}
 			<VStack isFlexible>
 				<Row
 					title={title}
+					leading={heading?.leading}
 					trailing={
-						hasDragHandle && (
+						hasDragHandle ? (
 							<DragHandle title={title} isDisabled={toggleAction.isDisabled} />
+						) : (
+							heading && toggleButton
 						)
 					}
 					onPress={openAction.run}

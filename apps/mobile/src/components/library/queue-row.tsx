@@ -20,6 +20,7 @@ import {
 	useBlocklistQueueItemAction,
 	useRemoveQueueItemAction,
 } from "../../actions/library/queue";
+import { useQueueFixAction } from "../../actions/library/queue-fix";
 import { useSheet } from "../../hooks/use-sheet";
 import { describeSubject } from "../../labels/library";
 import { ProgressBar } from "../../primitives/progress-bar";
@@ -87,8 +88,7 @@ function QueueItemMenu({ connectionId, item }: QueueItemProps) {
 
 /** The reasons why a download is stuck, and the action that usually resolves them. */
 function StuckDetails({ connectionId, item }: QueueItemProps) {
-	const importAction = useOpenManualImportAction(connectionId, item);
-	const blocklistAction = useBlocklistQueueItemAction(connectionId, item);
+	const fixAction = useQueueFixAction(connectionId, item);
 	return (
 		<VStack gap={1} align="flex-start" style={styles.stuckDetails}>
 			{item.messages.slice(0, MAX_MESSAGE_COUNT).map((message) => (
@@ -96,10 +96,10 @@ function StuckDetails({ connectionId, item }: QueueItemProps) {
 					{message}
 				</Text>
 			))}
-			{item.state !== "clientUnavailable" && (
+			{fixAction && (
 				<ActionButton
-					action={importAction ?? blocklistAction}
-					variant={importAction ? "primary" : "secondary"}
+					action={fixAction}
+					variant={fixAction.isDestructive ? "secondary" : "primary"}
 				/>
 			)}
 		</VStack>

@@ -13,6 +13,7 @@ import {
 	SearchIcon,
 	SettingsIcon,
 } from "../../primitives/icons";
+import { AttentionBadge } from "../attention/attention-badge";
 import type { TabBarItem } from "../screen/tab-bar";
 import { serviceAppearances } from "../services/service-glyph";
 
@@ -26,7 +27,12 @@ const mainTabs: {
 	badge?: ReactNode;
 }[] = [
 	{ id: "home", icon: HomeIcon, href: "/" },
-	{ id: "activity", icon: ActivityIcon, href: "/activity" },
+	{
+		id: "activity",
+		icon: ActivityIcon,
+		href: "/activity",
+		badge: <AttentionBadge />,
+	},
 	{ id: "calendar", icon: CalendarIcon, href: "/calendar" },
 	{ id: "search", icon: SearchIcon, href: "/search" },
 	{ id: "settings", icon: SettingsIcon, href: "/settings" },

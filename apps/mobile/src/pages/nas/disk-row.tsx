@@ -1,20 +1,15 @@
 import { getTemperatureSeverity, type NasDisk } from "@palmrack/models";
 import { formatDecimalBytes, joinFacts } from "@palmrack/utils";
-import { upperFirst } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { IconTile } from "../../components/icon-tile";
+import { describeDiskFaults, formatSlotName } from "../../labels/nas";
 import { StatusBadge } from "../../primitives/badge";
 import { DiskIcon } from "../../primitives/icons";
 import { HStack, VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import type { Tone } from "../../theme/colors";
 import { UsageBar } from "./usage-bar";
-
-/** Turns the slot name "disk3" into "Disk 3", as Unraid's own pages do. */
-function formatSlotName(name: string): string {
-	return upperFirst(name).replace(/(\D)(\d+)$/, "$1 $2");
-}
 
 function getDiskTone({ status, errorCount, isStandby }: NasDisk): Tone {
 	if (status !== "healthy" || errorCount > 0) {
@@ -44,11 +39,7 @@ function TemperatureBadge({ disk }: { disk: NasDisk }) {
 }
 
 export function DiskRow({ disk }: { disk: NasDisk }) {
-	const { t } = useTranslation();
-	const faults = joinFacts(
-		disk.status !== "healthy" && t(`nas.disks.statuses.${disk.status}`),
-		disk.errorCount > 0 && t("nas.errorCount", { count: disk.errorCount }),
-	);
+	const faults = describeDiskFaults(disk);
 	return (
 		<VStack accessible gap={1} style={styles.row}>
 			<HStack gap={1.5}>

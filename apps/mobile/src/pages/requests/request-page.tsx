@@ -16,7 +16,6 @@ import {
 	getRequestName,
 	STATUS_TONES,
 } from "../../components/media-requests/request-text";
-import { Notice } from "../../components/notice";
 import { ResourcePage } from "../../components/resource/resource-view";
 import { ArtworkBackdrop } from "../../components/screen/backdrop";
 import { Screen } from "../../components/screen/screen";
@@ -24,6 +23,7 @@ import { Section } from "../../components/section";
 import type { ConnectionProps } from "../../components/services/service-tab";
 import { Text } from "../../primitives/text";
 import { useMediaRequest, useRequestTitle } from "../../queries/media-requests";
+import { RequestTimeline } from "./request-timeline";
 
 interface RequestDetailsProps {
 	connectionId: string;
@@ -101,13 +101,7 @@ function RequestDetails({ connectionId, request, title }: RequestDetailsProps) {
 				request={request}
 				title={title}
 			/>
-			{request.status === "failed" && (
-				<Notice
-					tone="error"
-					title={t("requests.failedTitle")}
-					message={t("requests.failedMessage")}
-				/>
-			)}
+			<RequestTimeline connectionId={connectionId} request={request} />
 			<RequestFacts request={request} />
 			{seasonFacts.length > 0 && (
 				<Section title={t("requests.seasons")}>

@@ -82,6 +82,7 @@ const seriesRowSchema = v.object({
 const albumRowSchema = v.object({
 	...baseRowSchema.entries,
 	...titleSchema.entries,
+	foreignArtistId: lenient(v.string()),
 	artistName: lenient(v.string()),
 	foreignAlbumId: lenient(v.string()),
 	// A relative cover is a path on Lidarr, which Ombi does not serve.
@@ -211,6 +212,7 @@ function toAlbumRequest(
 			poster: row.cover,
 		},
 		musicBrainzId: row.foreignAlbumId,
+		artistMusicBrainzId: row.foreignArtistId,
 	};
 }
 

@@ -63,6 +63,8 @@ export const requestRowSchema = v.object({
 			tvdbId: lenient(v.number()),
 			status: lenient(v.number()),
 			status4k: lenient(v.number()),
+			externalServiceId: lenient(v.number()),
+			externalServiceId4k: lenient(v.number()),
 			downloadStatus: downloadsSchema,
 			downloadStatus4k: downloadsSchema,
 		}),
@@ -92,6 +94,9 @@ export function toMediaRequest(
 	server: ServiceStatus,
 ): MediaRequest {
 	const { media, is4k } = row;
+	const libraryItemId = is4k
+		? media?.externalServiceId4k
+		: media?.externalServiceId;
 	return {
 		id: String(row.id),
 		mediaType: row.type,
@@ -111,5 +116,6 @@ export function toMediaRequest(
 		),
 		tmdbId: media?.tmdbId,
 		tvdbId: media?.tvdbId,
+		libraryItemId: libraryItemId?.toString(),
 	};
 }

@@ -16,7 +16,9 @@ import {
 	ServerIcon,
 	ServicesIcon,
 	StreamIcon,
+	WarningIcon,
 } from "../../../primitives/icons";
+import { AttentionCard } from "./attention-card";
 import type { CardProps, GlobalCardProps } from "./card-parts";
 import {
 	CollectionCard,
@@ -51,6 +53,11 @@ export const cardDefinitions: Record<
 	CardType,
 	ConnectionCardDefinition | GlobalCardDefinition
 > = {
+	attention: {
+		icon: WarningIcon,
+		GlobalBody: AttentionCard,
+		href: "/activity/attention",
+	},
 	downloads: { icon: DownloadIcon, Body: DownloadsCard },
 	requests: { icon: RequestIcon, Body: RequestsCard },
 	upcoming: { icon: CalendarIcon, Body: UpcomingCard, tabId: "upcoming" },

@@ -27,6 +27,7 @@ import { useResource } from "../../../queries/use-resource";
 import { useClosePage } from "../use-close-page";
 import { GroupRow } from "./group-row";
 import { type ItemDetailProps, ItemSettings } from "./item-settings";
+import { ItemTimeline } from "./item-timeline";
 import { Overview } from "./overview";
 import { TargetActions } from "./target-actions";
 
@@ -57,12 +58,12 @@ function ItemHeader({ connectionId, item }: ItemDetailProps) {
 	);
 }
 
-/** The item's file status, followed by its downloads in progress. */
+/** The item's file status, followed by its downloads when there are more than the one that the timeline shows. */
 function ItemStatus({ connectionId, item }: ItemDetailProps) {
 	const { t } = useTranslation();
 	const { mediaType } = useMediaTraits(connectionId);
 	const queue = useResource(getLibraryQueueResource(connectionId));
-	const downloads = queue.data?.items.filter(
+	const downloads = (queue.data?.items ?? []).filter(
 		({ subject }) => subject?.target.itemId === item.id,
 	);
 	const status = getFileStatus(item);
@@ -77,13 +78,16 @@ function ItemStatus({ connectionId, item }: ItemDetailProps) {
 				)}
 				leading={<IconTile {...fileStatusAppearances[status]} />}
 			/>
-			{downloads?.slice(0, MAX_DOWNLOAD_COUNT).map((download) => (
-				<LibraryQueueRow
-					key={download.id}
-					connectionId={connectionId}
-					item={download}
-				/>
-			))}
+			{downloads.length > 1 &&
+				downloads
+					.slice(0, MAX_DOWNLOAD_COUNT)
+					.map((download) => (
+						<LibraryQueueRow
+							key={download.id}
+							connectionId={connectionId}
+							item={download}
+						/>
+					))}
 		</RowGroup>
 	);
 }
@@ -111,6 +115,7 @@ function ItemSections({ connectionId, item }: ItemDetailProps) {
 					</DividedList>
 				</Section>
 			)}
+			<ItemTimeline connectionId={connectionId} item={item} />
 			<Section title={t("library.details")}>
 				<ItemSettings connectionId={connectionId} item={item} />
 				<FactList
