@@ -20,18 +20,12 @@ export interface LookupMatch {
 }
 
 /** 0 for the whole title, 1 for its start, 2 for the start of a later word, and 3 for any other match. */
-function getMatchRank(
-	{ searchKey, sortKey }: LibraryItem,
-	termKey: string,
-	wordStart: string,
-): number {
-	if (searchKey === termKey) {
-		return 0;
+function getMatchRank({ searchKey }: LibraryItem, termKey: string): number {
+	const matchIndex = searchKey.indexOf(termKey);
+	if (matchIndex === 0) {
+		return searchKey === termKey ? 0 : 1;
 	}
-	if (searchKey.startsWith(termKey) || sortKey.startsWith(termKey)) {
-		return 1;
-	}
-	return searchKey.includes(wordStart) ? 2 : 3;
+	return searchKey[matchIndex - 1] === " " ? 2 : 3;
 }
 
 /** Returns the first `limit` items of each rank, so that a keystroke never sorts thousands of matches. */
@@ -41,11 +35,10 @@ function rankItems(
 	limit: number,
 ) {
 	const termKey = normalizeSearchText(term);
-	const wordStart = ` ${termKey}`;
 	const countsByRank: number[] = [];
 	const rankedMatches = [];
 	for (const item of items) {
-		const rank = getMatchRank(item, termKey, wordStart);
+		const rank = getMatchRank(item, termKey);
 		const rankCount = countsByRank[rank] ?? 0;
 		if (rankCount < limit) {
 			countsByRank[rank] = rankCount + 1;

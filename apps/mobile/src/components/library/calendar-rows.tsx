@@ -1,6 +1,7 @@
 import type { CalendarEvent } from "@palmrack/models";
 import { formatClockTime, formatWeekdayDate } from "@palmrack/utils";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { useOpenItemAction } from "../../actions/library/navigation";
@@ -35,9 +36,12 @@ export function CalendarDayHeading({ dayStartAt }: { dayStartAt: number }) {
 export function CalendarEventRow({
 	connectionId,
 	event,
+	children,
 }: {
 	connectionId: string;
 	event: CalendarEvent;
+	/** Further labels after the release time. */
+	children?: ReactNode;
 }) {
 	const { t } = useTranslation();
 	const { subject, releaseType } = event;
@@ -55,6 +59,7 @@ export function CalendarEventRow({
 						: t(`library.upcoming.types.${releaseType}`)}
 				</Text>
 				{event.hasFile && <FileStatusLabel status="downloaded" />}
+				{children}
 			</HStack>
 		</SubjectRow>
 	);

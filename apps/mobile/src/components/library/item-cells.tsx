@@ -45,13 +45,19 @@ export function LibraryItemTile({ connectionId, item }: LibraryItemProps) {
 	);
 }
 
-export function LibraryItemRow({ connectionId, item }: LibraryItemProps) {
+/** `sourceName` names the connection in a list that mixes several. */
+export function LibraryItemRow({
+	connectionId,
+	item,
+	sourceName,
+}: LibraryItemProps & { sourceName?: string }) {
 	const { mediaType } = useMediaTraits(connectionId);
 	const cellProps = useCellProps({ connectionId, item });
 	return (
 		<Row
 			{...cellProps}
 			subtitle={joinFacts(
+				sourceName,
 				item.year,
 				item.sizeBytes && formatBytes(item.sizeBytes),
 			)}

@@ -15,9 +15,12 @@ const ARTWORK_WIDTH = 72;
 export function LookupRow({
 	connectionId,
 	result,
+	sourceName,
 }: {
 	connectionId: string;
 	result: LookupResult;
+	/** Names the connection in a list that mixes several. */
+	sourceName?: string;
 }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
@@ -27,7 +30,7 @@ export function LookupRow({
 	return (
 		<Row
 			title={result.title}
-			subtitle={joinFacts(result.year, result.disambiguation)}
+			subtitle={joinFacts(sourceName, result.year, result.disambiguation)}
 			leading={
 				<LibraryArtwork
 					connectionId={connectionId}

@@ -14,6 +14,7 @@ import { ResourceError } from "../../components/resource/resource-notice";
 import { Separator } from "../../components/section";
 import { CalendarIcon, SearchIcon } from "../../primitives/icons";
 import type { ResourceState } from "../../queries/use-resource";
+import { AgendaLabels } from "./agenda-status";
 
 interface AgendaListProps {
 	days: CalendarDay<AgendaEvent>[];
@@ -73,7 +74,9 @@ export function AgendaList({ days, states, firstDayStartAt }: AgendaListProps) {
 					) : (
 						<Separator />
 					)}
-					<CalendarEventRow connectionId={event.connectionId} event={event} />
+					<CalendarEventRow connectionId={event.connectionId} event={event}>
+						<AgendaLabels event={event} />
+					</CalendarEventRow>
 				</>
 			)}
 			ListEmptyComponent={

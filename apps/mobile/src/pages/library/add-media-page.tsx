@@ -8,10 +8,12 @@ import { Screen } from "../../components/screen/screen";
 import type { ConnectionProps } from "../../components/services/service-tab";
 import { useMediaTraits } from "../../hooks/use-media-traits";
 import { SearchIcon } from "../../primitives/icons";
-import { getLookupResource } from "../../queries/library/items";
+import {
+	getLookupResource,
+	LOOKUP_DEBOUNCE_MS,
+} from "../../queries/library/items";
 import { useResource } from "../../queries/use-resource";
 
-const LOOKUP_DEBOUNCE_MS = 400;
 const EMPTY_LIST = { items: [], skippedCount: 0 };
 
 export function AddMediaPage({

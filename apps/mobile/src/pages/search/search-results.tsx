@@ -11,6 +11,7 @@ import { LibraryItemRow } from "../../components/library/item-cells";
 import { LookupRow } from "../../components/library/lookup-row";
 import { CombinedList } from "../../components/resource/combined-list";
 import { ListSkeleton } from "../../components/resource/list-skeleton";
+import { useConnection } from "../../hooks/use-connections";
 import { Button } from "../../primitives/button";
 import { SearchIcon } from "../../primitives/icons";
 import { Text } from "../../primitives/text";
@@ -35,6 +36,9 @@ function ResultCell({
 	onShowMore(): void;
 }) {
 	const { t } = useTranslation();
+	const sourceName = useConnection(
+		"connectionId" in row ? row.connectionId : undefined,
+	)?.name;
 	switch (row.type) {
 		case "heading":
 			return (
@@ -43,7 +47,13 @@ function ResultCell({
 				</Text>
 			);
 		case "match":
-			return <LibraryItemRow connectionId={row.connectionId} item={row.item} />;
+			return (
+				<LibraryItemRow
+					connectionId={row.connectionId}
+					item={row.item}
+					sourceName={sourceName}
+				/>
+			);
 		case "more":
 			return (
 				<Button
@@ -52,7 +62,13 @@ function ResultCell({
 				/>
 			);
 		case "lookup":
-			return <LookupRow connectionId={row.connectionId} result={row.result} />;
+			return (
+				<LookupRow
+					connectionId={row.connectionId}
+					result={row.result}
+					sourceName={sourceName}
+				/>
+			);
 	}
 }
 

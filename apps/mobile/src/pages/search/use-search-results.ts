@@ -5,10 +5,12 @@ import {
 	searchLibraries,
 } from "@palmrack/models/src/library/search";
 import { useDebounceValue } from "usehooks-ts";
-import { getLookupResource } from "../../queries/library/items";
+import {
+	getLookupResource,
+	LOOKUP_DEBOUNCE_MS,
+} from "../../queries/library/items";
 import { type ResourceState, useResources } from "../../queries/use-resource";
 
-const LOOKUP_DEBOUNCE_MS = 400;
 const MIN_LOOKUP_LENGTH = 2;
 
 export type LibraryState = ResourceState<List<LibraryItem>>;

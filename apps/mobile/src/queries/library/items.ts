@@ -119,6 +119,8 @@ export function getAddOptionsResource(
 	};
 }
 
+export const LOOKUP_DEBOUNCE_MS = 400;
+
 export function getLookupResource(
 	connectionId: string,
 	term: string,
