@@ -6,6 +6,7 @@ import type { DevEnvironment } from "./environment";
 import { createPreviewTransport } from "./preview/transport";
 import { seedApp } from "./seed";
 import { createStandIns } from "./stand-ins";
+import { confineToFakes } from "./stand-ins/fake-network";
 import { createSecretStore } from "./stand-ins/storage";
 
 const environment: DevEnvironment = JSON.parse(
@@ -25,8 +26,13 @@ function openStorage(id: string) {
 	return storage;
 }
 
+const transport = confineToFakes(
+	createPreviewTransport(),
+	environment.services,
+	Object.values(environment.accountUrls),
+);
 const runtime = createRuntime({
-	...createStandIns(createPreviewTransport()),
+	...createStandIns(transport),
 	accountUrls: environment.accountUrls,
 	recordStorage: openStorage("records"),
 	snapshotStorage: openStorage("snapshots"),

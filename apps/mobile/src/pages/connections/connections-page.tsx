@@ -7,6 +7,7 @@ import {
 	useDeleteConnectionAction,
 	useToggleConnectionAction,
 } from "../../actions/connections";
+import { useFindServicesAction } from "../../actions/discovery";
 import {
 	useAddServiceAction,
 	useEditConnectionAction,
@@ -31,6 +32,7 @@ function ConnectionMenu({ connection, moveActions }: ConnectionRowProps) {
 		[
 			useEditConnectionAction(connection.id),
 			useToggleConnectionAction(connection),
+			useFindServicesAction(connection),
 		],
 		moveActions,
 		[useDeleteConnectionAction(connection)],

@@ -8,13 +8,14 @@ import { useEffect, useState } from "react";
 import { type Resolver, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { useGoHomeAction } from "../../actions/navigation";
+import { useGoBackAction, useGoHomeAction } from "../../actions/navigation";
 import { useLocalAction } from "../../actions/use-local-action";
 import { SuccessIcon, TestIcon } from "../../primitives/icons";
 import {
 	type ConnectionInput,
 	saveConnection,
 } from "../../runtime/connection-lifecycle";
+import { discoveryOfferAtom } from "../../runtime/discovery";
 import { confirmDiscard } from "../../runtime/overlays";
 import { useRuntime } from "../../runtime/runtime-context";
 import { testConnection } from "../../runtime/test-connection";
@@ -86,6 +87,10 @@ export function useConnectionEditor(
 	const { t } = useTranslation();
 	const { store } = useRuntime();
 	const goHomeAction = useGoHomeAction();
+	const goBackAction = useGoBackAction();
+	const isFromDiscovery = prefilledValues !== undefined;
+	// Returning to the discovery results lets the user add the next service.
+	const leaveAction = isFromDiscovery ? goBackAction : goHomeAction;
 	const [defaultValues] = useState(() => ({
 		...getFormValues(
 			target,
@@ -109,7 +114,7 @@ export function useConnectionEditor(
 
 	const leaveEditor = () => {
 		liftDiscardGuard();
-		goHomeAction.run();
+		leaveAction.run();
 	};
 	const testAction = useLocalAction({
 		label: t("editor.test"),
@@ -134,6 +139,9 @@ export function useConnectionEditor(
 					runtime,
 					applyTestResults(toConnectionInput(target, values), testResults),
 				);
+				if (!target.stored && !isFromDiscovery) {
+					store.set(discoveryOfferAtom, target.id);
+				}
 				leaveEditor();
 			})(),
 	});

@@ -6,6 +6,7 @@ import { MainScreen } from "../../components/navigation/main-screen";
 import { Button } from "../../primitives/button";
 import { IconButton } from "../../primitives/icon-button";
 import { EditIcon } from "../../primitives/icons";
+import { DiscoveryOffer } from "./discovery-offer";
 import { EditBar } from "./edit-bar";
 import { FirstRun } from "./first-run";
 import { PageDots } from "./page-dots";
@@ -28,6 +29,7 @@ export function HomePage() {
 	return (
 		<MainScreen
 			tabId="home"
+			headerAccessory={<DiscoveryOffer />}
 			headerActions={
 				<>
 					<PageDots
