@@ -17,10 +17,17 @@ for (const key of routes.keys()) {
 	routes(key);
 }
 
+/** Omits +native-intent, whose allow-list would refuse most values of `path`. */
+const internalRoutes = Object.assign((key: string) => routes(key), routes, {
+	keys: () => routes.keys().filter((key) => !key.includes("+native-intent")),
+});
+
 interface RenderOptions {
 	/** Running fakes to connect. Each connection's id is its kind, unless `connection.id` is given. */
 	services?: SeededService[];
 	path?: string;
+	/** Ignores `path`, and takes links from the system as a device does. */
+	isSystemLaunch?: boolean;
 	dependencies?: ReturnType<typeof createTestDependencies>;
 	/** Runs after the connections are stored and before the first render. */
 	prepare?(runtime: AppRuntime): unknown;
@@ -50,6 +57,7 @@ export function createTestDependencies() {
 export async function renderApp({
 	services = [],
 	path = "/",
+	isSystemLaunch,
 	dependencies = createTestDependencies(),
 	prepare,
 }: RenderOptions = {}) {
@@ -63,7 +71,11 @@ export async function renderApp({
 	await prepare?.(runtime);
 	await render(
 		<RuntimeProvider runtime={runtime}>
-			<ExpoRoot context={routes} location={path} />
+			{isSystemLaunch ? (
+				<ExpoRoot context={routes} />
+			) : (
+				<ExpoRoot context={internalRoutes} location={path} />
+			)}
 		</RuntimeProvider>,
 	);
 	return {

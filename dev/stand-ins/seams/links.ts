@@ -1,3 +1,6 @@
+import { createShortcutQueue } from "@palmrack/mobile/src/runtime/shortcut-queue";
+import { createIncomingFiles } from "../file-access";
+
 export function createLinkStandIns() {
-	return {};
+	return { shortcuts: createShortcutQueue(), ...createIncomingFiles() };
 }

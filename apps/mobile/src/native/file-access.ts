@@ -54,3 +54,26 @@ export const fileAccess: FileAccess = {
 	},
 	removeTemporaryFiles: () => removeEntry(getTemporaryDirectory()),
 };
+
+/** Removes iOS's copy of an opened file. It never deletes by `uri`, which a link can aim at any file. */
+function removeInboxCopy(name: string): void {
+	const inbox = new Directory(Paths.document, "Inbox");
+	if (inbox.exists) {
+		inbox
+			.list()
+			.find((entry) => entry.name === name)
+			?.delete();
+	}
+}
+
+export function openIncomingFile(uri: string): InputFile {
+	const file = new File(uri);
+	return {
+		name: file.name,
+		sizeBytes: file.size,
+		// A content provider can serve a pipe, in which a file handle cannot seek.
+		readBytes: async (offset, length) =>
+			(await file.bytes()).subarray(offset, offset + length),
+		release: () => removeInboxCopy(file.name),
+	};
+}

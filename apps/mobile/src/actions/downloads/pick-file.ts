@@ -11,7 +11,7 @@ import type { Action } from "../action";
 import { useLocalAction } from "../use-local-action";
 
 /** Reads `file` and releases it. The size is checked first, because the picker also offers multi-gigabyte videos. */
-async function readDownloadFile(file: InputFile): Promise<FileContent> {
+export async function readDownloadFile(file: InputFile): Promise<FileContent> {
 	try {
 		if (file.sizeBytes > MAX_DOWNLOAD_FILE_BYTES) {
 			throw new ServiceError("rejected", {

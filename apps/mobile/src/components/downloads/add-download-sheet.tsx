@@ -23,11 +23,13 @@ import { SourceInput } from "./source-input";
 interface AddDownloadSheetProps extends ConnectionProps {
 	/** Fills the form. Nothing is sent until the user submits it. */
 	initialSource?: DownloadSource;
+	onAdded?(): void;
 }
 
 export function AddDownloadSheet({
 	connection,
 	initialSource,
+	onAdded,
 }: AddDownloadSheetProps) {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
@@ -54,6 +56,7 @@ export function AddDownloadSheet({
 		onSuccess() {
 			if (isMounted()) {
 				closeSheet();
+				onAdded?.();
 			}
 		},
 		onError(error) {

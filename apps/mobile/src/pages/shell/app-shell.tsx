@@ -23,6 +23,7 @@ import { ToastHost } from "../../primitives/toast";
 import { useConnectionMonitor } from "../../queries/connection-monitor";
 import { confirmationAtom, sheetAtom } from "../../runtime/overlays";
 import { LockGate } from "./lock-gate";
+import { ShortcutListener } from "./shortcut-listener";
 import { ThemeProviders } from "./theme-providers";
 
 /** Stacks the screens, the sheet and the confirmation. A screen reader reaches only the top one. */
@@ -71,6 +72,7 @@ export function AppShell({ children }: PropsWithChildren) {
 					<LockGate>
 						<OverlayStack>{children}</OverlayStack>
 						<ToastHost />
+						<ShortcutListener />
 					</LockGate>
 				</ThemeProviders>
 			</KeyboardProvider>
