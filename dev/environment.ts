@@ -16,4 +16,6 @@ export interface DevEnvironment {
 	isEmpty: boolean;
 	services: DevService[];
 	accountUrls: AccountUrls;
+	/** The address of the webhook inbox. */
+	relayUrl: string;
 }

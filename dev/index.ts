@@ -1,8 +1,10 @@
 import "./preview/text-input-state";
 import { registerApp } from "@palmrack/mobile/src/root";
 import { createRuntime } from "@palmrack/mobile/src/runtime/app-runtime";
+import { relayUrlAtom } from "@palmrack/state/src/alerts";
 import { createMMKV } from "react-native-mmkv";
 import type { DevEnvironment } from "./environment";
+import { forwardWebhooks } from "./forward-webhooks";
 import { createPreviewTransport } from "./preview/transport";
 import { seedApp } from "./seed";
 import { createStandIns } from "./stand-ins";
@@ -31,8 +33,9 @@ const transport = confineToFakes(
 	environment.services,
 	Object.values(environment.accountUrls),
 );
+const standIns = createStandIns(transport);
 const runtime = createRuntime({
-	...createStandIns(transport),
+	...standIns,
 	accountUrls: environment.accountUrls,
 	recordStorage: openStorage("records"),
 	snapshotStorage: openStorage("snapshots"),
@@ -40,5 +43,7 @@ const runtime = createRuntime({
 });
 if (isNewRun && !environment.isEmpty) {
 	seedApp(runtime, environment.services);
+	runtime.store.set(relayUrlAtom, environment.relayUrl);
 }
+forwardWebhooks(runtime, standIns.relay, environment.relayUrl);
 registerApp(runtime);

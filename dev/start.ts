@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { DEV_LOGIN } from "./environment";
 import { startFakeAccountService, startFakeServices } from "./fake-services";
 import { startMetro } from "./metro";
+import { startWebhookInbox } from "./webhook-inbox";
 
 const FIRST_FAKE_PORT = 18700;
 
@@ -31,9 +32,11 @@ async function startDevelopment(): Promise<void> {
 		firstPort: FIRST_FAKE_PORT,
 	});
 	const accountUrls = await startFakeAccountService(host, services);
+	const relayUrl = await startWebhookInbox(host);
 	console.log(`
 Fake services (username "${DEV_LOGIN.username}"; key, token or password "${DEV_LOGIN.secret}"):
 ${services.map(({ kind, url }) => `  ${kind.padEnd(14)}${url}`).join("\n")}
+  ${"alert relay".padEnd(14)}${relayUrl}
 
 Browser preview:  http://localhost:${values.port}
 Phone:            install a development build of dev/ (docs/building.md), and start with --lan
@@ -44,6 +47,7 @@ Stop:             Ctrl+C
 			runId: crypto.randomUUID(),
 			services,
 			accountUrls,
+			relayUrl,
 			isEmpty: values.empty,
 		},
 		[values.lan ? "--lan" : "--localhost", "--port", values.port],

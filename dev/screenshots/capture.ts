@@ -7,6 +7,7 @@ import { findFreePort, waitUntil } from "@palmrack/test/support/server-process";
 import { type Browser, chromium, type Page } from "playwright-core";
 import { startFakeAccountService, startFakeServices } from "../fake-services";
 import { startMetro } from "../metro";
+import { startWebhookInbox } from "../webhook-inbox";
 import type { Scene } from "./scene";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
@@ -111,9 +112,10 @@ async function captureScenes(): Promise<void> {
 	const runId = String(port);
 	const services = await startFakeServices({ host: "127.0.0.1" });
 	const accountUrls = await startFakeAccountService("127.0.0.1", services);
+	const relayUrl = await startWebhookInbox("127.0.0.1");
 	// CI=1 turns Metro's file watcher off.
 	startMetro(
-		{ runId, services, accountUrls, isEmpty: false },
+		{ runId, services, accountUrls, relayUrl, isEmpty: false },
 		["--localhost", "--port", String(port)],
 		{
 			stdio: ["ignore", "ignore", "inherit"],
