@@ -1,25 +1,37 @@
 import { ServiceError } from "@palmrack/api";
+import { createServiceAccess } from "@palmrack/mobile/src/runtime/service-access";
 import { screen, waitFor } from "@testing-library/react-native";
-import { postWebhookEvent } from "../fake-server/servarr/webhook-events";
+import { createLinkedStack } from "../fake-server/linked-stack";
+import { getItemByTitle } from "../fake-server/servarr/library/state";
 import { leaveAppFor } from "../support/app-state";
 import {
 	enableAlerts,
 	renderActiveAlerts,
+	renderAlertSettings,
 	renderSonarrAlerts,
 } from "../support/render-alerts";
+import { startFake } from "../support/test-server";
 import { pressButton, pressRole, selectOption } from "../support/user-actions";
 
 test("acceptance 11: a grab on the server raises a notification that names the title", async () => {
-	const { server, listNotificationTitles } = await renderSonarrAlerts();
+	const radarr = await startFake((login) => createLinkedStack(login).radarr);
+	const { runtime, listNotificationTitles } = await renderAlertSettings(radarr);
 	await enableAlerts("Grabs");
+	const library = createServiceAccess(runtime, "radarr").getCapability(
+		"library",
+	);
+	const target = {
+		itemId: String(getItemByTitle(radarr.state, "Cinder Road").id),
+	};
+	const { items: releases } = await library.searchReleases(target);
 
-	await postWebhookEvent(server.state, {
-		eventType: "Grab",
-		instanceName: "Sonarr",
-		series: { id: 1, title: "Northern Lights" },
-	});
+	await library.grabRelease(releases[0].id, target);
 
-	expect(listNotificationTitles()).toContain("Grabbed Northern Lights");
+	await waitFor(() =>
+		expect(listNotificationTitles()).toContainEqual(
+			expect.stringContaining("Grabbed Cinder Road"),
+		),
+	);
 });
 
 describe("a relay that does not answer", () => {
@@ -62,6 +74,15 @@ describe("a relay that refuses", () => {
 
 		expect(await screen.findByText(/Too many requests/)).toBeVisible();
 		expect(screen.getByRole("switch", { name: "Grabs" })).not.toBeChecked();
+	});
+
+	test("points to the address when it answers 404", async () => {
+		const { relay } = await renderSonarrAlerts();
+		relay.failure = new ServiceError("rejected", { reason: "notFound" });
+
+		await pressRole("switch", "Grabs");
+
+		expect(await screen.findByText("No relay at this address")).toBeVisible();
 	});
 
 	test("keeps the switches that it accepted earlier", async () => {

@@ -22,6 +22,18 @@ export const scenes: Scene[] = [
 		},
 	},
 	{
+		name: "alerts-problem",
+		path: "/services/radarr/alerts",
+		async prepare(page) {
+			await page.getByRole("button", { name: "Relay address" }).click();
+			const input = page.getByRole("textbox", { name: "Relay address" });
+			await input.fill(`${await input.inputValue()}/mistyped`);
+			await page.getByRole("button", { name: "Save" }).click();
+			await page.getByRole("switch", { name: "Grabs" }).click();
+			await page.getByText("Radarr can't reach the relay").waitFor();
+		},
+	},
+	{
 		name: "alerts-requests",
 		path: "/services/seerr/alerts",
 		async prepare(page) {

@@ -9,6 +9,7 @@ export type PushProblem =
 export interface SubscriptionProblem {
 	type:
 		| "relayUnreachable"
+		| "relayNotFound"
 		| "relayRefused"
 		| "serverCannotReachRelay"
 		| "webhookUpdateFailed";

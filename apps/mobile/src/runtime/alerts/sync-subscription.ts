@@ -1,4 +1,8 @@
-import { hasErrorReason, isRelayUnreachable } from "@palmrack/api";
+import {
+	hasErrorReason,
+	isRelayUnreachable,
+	ServiceError,
+} from "@palmrack/api";
 import type { AlertEvent, Connection } from "@palmrack/models";
 import { createId, findConnection } from "@palmrack/state";
 import {
@@ -17,6 +21,14 @@ type DeviceGetter = () => Promise<RegisteredDevice>;
 
 export function getWebhooks(runtime: AppRuntime, connectionId: string) {
 	return createServiceAccess(runtime, connectionId).getCapability("webhooks");
+}
+
+/** True when `error` shows that something other than a relay answered. */
+function isOtherServer(error: unknown): boolean {
+	return (
+		error instanceof ServiceError &&
+		(error.reason === "notFound" || error.code !== "rejected")
+	);
 }
 
 /** Does nothing for a connection that was deleted during a request. */
@@ -117,8 +129,8 @@ async function removeSubscription(
 }
 
 /**
- * Brings the relay and the server's webhook in line with the connection's
- * switches. A disabled connection, or one with a manual webhook, keeps its
+ * Applies the connection's switches to the relay and to the webhook on its
+ * server. A disabled connection, or one with a manual webhook, keeps its
  * subscription without events, so the URL on its server stays valid.
  */
 export async function syncSubscription(
@@ -156,6 +168,9 @@ export async function syncSubscription(
 		if (store.get(eventsAtom) === events) {
 			store.set(eventsAtom, acceptedEvents);
 		}
-		return { type: "relayRefused", error };
+		return {
+			type: isOtherServer(error) ? "relayNotFound" : "relayRefused",
+			error,
+		};
 	}
 }

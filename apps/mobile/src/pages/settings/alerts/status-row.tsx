@@ -9,7 +9,10 @@ import { Row } from "../../../components/row";
 import { ServiceGlyph } from "../../../components/services/service-glyph";
 import type { ConnectionProps } from "../../../components/services/service-tab";
 import { Text } from "../../../primitives/text";
-import { subscriptionProblemsAtom } from "../../../runtime/alerts/status";
+import {
+	isPermissionDeniedAtom,
+	subscriptionProblemsAtom,
+} from "../../../runtime/alerts/status";
 import { isSyncingAlertsAtom } from "../../../runtime/alerts/sync-queue";
 
 const stateTones = {
@@ -28,13 +31,14 @@ function useAlertState({
 	const subscription = useAtomValue(getSubscriptionAtom(id));
 	const problem = useAtomValue(subscriptionProblemsAtom)[id];
 	const isSyncing = useAtomValue(isSyncingAlertsAtom);
+	const isPermissionDenied = useAtomValue(isPermissionDeniedAtom);
 	if (events.length === 0) {
 		return "off";
 	}
 	if (isSyncing) {
 		return "syncing";
 	}
-	if (problem) {
+	if (problem || isPermissionDenied) {
 		return "inactive";
 	}
 	return subscription?.configuredServerUrl === primaryUrl
