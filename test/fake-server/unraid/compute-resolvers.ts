@@ -3,7 +3,6 @@ import { pickItem } from "../random";
 import { getById } from "./ids";
 import type { UnraidState } from "./state";
 
-const LOG_LINE_COUNT = 80;
 const LOG_INTERVAL_MS = 47_000;
 const LOG_MESSAGES = [
 	"[Info] Scheduler: starting task RefreshLibrary",
@@ -29,7 +28,7 @@ export function resolveDocker(state: UnraidState) {
 		logs({ id, tail }: IdArguments & { tail: number }) {
 			const container = getById(state.containers, id);
 			const lastIndex = Math.floor(Date.now() / LOG_INTERVAL_MS);
-			const lines = range(lastIndex - LOG_LINE_COUNT, lastIndex).map(
+			const lines = range(lastIndex - state.logLineCount, lastIndex).map(
 				(index) => ({
 					timestamp: new Date(index * LOG_INTERVAL_MS).toISOString(),
 					message: pickItem(`${container.id}:${index}`, LOG_MESSAGES),

@@ -101,6 +101,7 @@ export function createUnraidState(apiVersion: string) {
 			),
 		],
 		isDockerEnabled: true,
+		logLineCount: 80,
 		containers: [
 			...RUNNING_CONTAINER_NAMES.map(createContainer),
 			{

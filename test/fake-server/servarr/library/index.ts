@@ -35,6 +35,7 @@ function createState(
 		blocklist: [],
 		deletedDownloadIds: [],
 		titlesWithDeletedFiles: [],
+		releaseCount: 9,
 		cachedReleaseGuids: new Set(),
 		disks: [
 			{

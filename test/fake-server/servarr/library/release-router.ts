@@ -26,7 +26,7 @@ const RELEASE_GROUPS = [
 
 type FakeRelease = ReturnType<typeof createRelease>;
 
-/** The last release has a title that the manager cannot parse, and so no locations. */
+/** The ninth release has a title that the manager cannot parse, and so no locations. */
 function createRelease(
 	dialect: FakeDialect,
 	locations: EntryLocation[],
@@ -47,7 +47,7 @@ function createRelease(
 	return {
 		title,
 		// A private tracker's guid is a download link with the passkey.
-		guid: `https://indexer.example.test/download/${hashSeed(title, 8)}?passkey=tracker-passkey`,
+		guid: `https://indexer.example.test/download/${hashSeed(`${title}:${index}`, 8)}?passkey=tracker-passkey`,
 		indexer: getCyclicItem(INDEXERS, index),
 		quality: quality.name,
 		sizeBytes: Math.round(
@@ -126,7 +126,7 @@ export function createReleaseRouter(
 			searchedLocations.length > 0
 				? searchedLocations
 				: listLocations(state.items).slice(0, 1);
-		const releases = range(RELEASE_GROUPS.length).map((index) =>
+		const releases = range(state.releaseCount).map((index) =>
 			createRelease(dialect, locations, index),
 		);
 		for (const release of releases) {

@@ -95,6 +95,8 @@ export interface LibraryState extends ServarrSystemState {
 	deletedDownloadIds: string[];
 	/** Titles whose files were deleted from disk. */
 	titlesWithDeletedFiles: string[];
+	/** The number of results of a release search. */
+	releaseCount: number;
 	/** The guids that can be grabbed. Clear it to expire the search results. */
 	cachedReleaseGuids: Set<string>;
 	disks: {
