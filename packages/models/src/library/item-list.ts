@@ -1,4 +1,5 @@
 import { normalizeSearchText } from "@palmrack/utils";
+import { at, range } from "es-toolkit";
 import { getFileStatus } from "./file-status";
 import type { LibraryItem } from "./items";
 
@@ -70,12 +71,39 @@ export function sortItemsByTitle(items: LibraryItem[]): LibraryItem[] {
 	return [...items].sort(compareSortKeys);
 }
 
-/** Adds `item` or replaces its earlier version, and keeps the title order. */
+/** Returns the index after the run of matching items that starts at `startIndex`, by binary search. */
+function findPartitionEnd(
+	items: LibraryItem[],
+	startIndex: number,
+	isMatch: (item: LibraryItem) => boolean,
+): number {
+	let lowIndex = startIndex;
+	let highIndex = items.length;
+	while (lowIndex < highIndex) {
+		const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+		const item = items[middleIndex];
+		if (item && isMatch(item)) {
+			lowIndex = middleIndex + 1;
+		} else {
+			highIndex = middleIndex;
+		}
+	}
+	return lowIndex;
+}
+
+/** Adds `item` or replaces its earlier version. `items` must be in title order, which the result keeps. */
 export function upsertLibraryItem(
 	items: LibraryItem[],
 	item: LibraryItem,
 ): LibraryItem[] {
-	return sortItemsByTitle([...items.filter(({ id }) => id !== item.id), item]);
+	const nextItems = items.filter(({ id }) => id !== item.id);
+	const insertionIndex = findPartitionEnd(
+		nextItems,
+		0,
+		({ sortKey }) => sortKey <= item.sortKey,
+	);
+	nextItems.splice(insertionIndex, 0, item);
+	return nextItems;
 }
 
 /** `items` must be in title order, which then also breaks ties. */
@@ -88,9 +116,12 @@ export function sortLibraryItems(
 		return isDescending ? [...items].reverse() : items;
 	}
 	const sign = isDescending ? -1 : 1;
-	return [...items].sort(
-		(left, right) => sign * ((left[key] ?? 0) - (right[key] ?? 0)),
+	// Sorting indexes reads each item once, instead of once per comparison.
+	const values = items.map((item) => sign * (item[key] ?? 0));
+	const sortedIndexes = range(items.length).sort(
+		(left, right) => (values[left] ?? 0) - (values[right] ?? 0),
 	);
+	return at(items, sortedIndexes);
 }
 
 export function filterLibraryItems(
@@ -112,25 +143,6 @@ export function searchLibraryItems(
 	);
 }
 
-/** Returns the index after the run of `initial` that starts at `startIndex`, by binary search. */
-function findSectionEnd(
-	items: LibraryItem[],
-	startIndex: number,
-	initial: string,
-): number {
-	let lowIndex = startIndex + 1;
-	let highIndex = items.length;
-	while (lowIndex < highIndex) {
-		const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-		if (items[middleIndex]?.sortKey.startsWith(initial)) {
-			lowIndex = middleIndex + 1;
-		} else {
-			highIndex = middleIndex;
-		}
-	}
-	return lowIndex;
-}
-
 /** `items` must be in title order, ascending or descending. */
 export function createLetterIndex(items: LibraryItem[]): LetterIndexEntry[] {
 	const entries: LetterIndexEntry[] = [];
@@ -138,7 +150,9 @@ export function createLetterIndex(items: LibraryItem[]): LetterIndexEntry[] {
 	while (itemIndex < items.length) {
 		const initial = items[itemIndex]?.sortKey[0] ?? NON_LETTER_PREFIX;
 		entries.push({ letter: initial.toUpperCase(), itemIndex });
-		itemIndex = findSectionEnd(items, itemIndex, initial);
+		itemIndex = findPartitionEnd(items, itemIndex + 1, ({ sortKey }) =>
+			sortKey.startsWith(initial),
+		);
 	}
 	return entries;
 }

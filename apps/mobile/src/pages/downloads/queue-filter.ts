@@ -22,12 +22,14 @@ export function filterQueueItems(
 	const searchWords = normalizeSearchText(searchText)
 		.split(/\s+/)
 		.filter(Boolean);
+	const matchesSearch = ({ title }: DownloadItem) => {
+		const searchKey = normalizeSearchText(title);
+		return searchWords.every((word) => searchKey.includes(word));
+	};
 	return items.filter(
 		(item) =>
 			(state === "all" || item.state === state) &&
 			(category === "" || item.category === category) &&
-			searchWords.every((word) =>
-				normalizeSearchText(item.title).includes(word),
-			),
+			(searchWords.length === 0 || matchesSearch(item)),
 	);
 }
