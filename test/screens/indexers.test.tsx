@@ -86,7 +86,7 @@ describe("indexers", () => {
 		await screen.findByText("Seedvault");
 
 		await prowlarr.stop();
-		await pullToRefresh("scroll-page");
+		await pullToRefresh();
 
 		expect(await screen.findByText(/^Offline — updated/)).toBeVisible();
 		expect(

@@ -4,16 +4,14 @@ import {
 	type IndexerTestResult,
 } from "@palmrack/models";
 import { formatCount } from "@palmrack/utils";
-import { unionBy } from "es-toolkit";
+import { keyBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useTestAllIndexersAction } from "../../actions/indexers";
 import { ActionButton } from "../../components/action-button";
-import { EmptyState } from "../../components/empty-state";
 import { FigureRow } from "../../components/facts";
 import { HealthSection } from "../../components/health/health-section";
-import { ResourcePage } from "../../components/resource/resource-view";
-import { RowGroup, Section } from "../../components/section";
+import { GroupedList } from "../../components/resource/grouped-list";
 import type { ConnectionProps } from "../../components/services/service-tab";
 import { Card } from "../../primitives/card";
 import { IndexerIcon } from "../../primitives/icons";
@@ -40,62 +38,50 @@ function IndexerSummary({ indexers }: { indexers: Indexer[] }) {
 	);
 }
 
-function IndexerSection({
-	connectionId,
-	indexers,
-}: {
-	connectionId: string;
-	indexers: Indexer[];
-}) {
-	const { t } = useTranslation();
-	const [testResults, setTestResults] = useState<IndexerTestResult[]>([]);
-	const addTestResults = (results: IndexerTestResult[]) =>
-		setTestResults((previous) =>
-			unionBy(results, previous, ({ indexerId }) => indexerId),
-		);
-	const testAllAction = useTestAllIndexersAction(connectionId, addTestResults);
-	return (
-		<Section
-			title={t("indexers.tabs.indexers")}
-			trailing={<ActionButton action={testAllAction} />}
-		>
-			<RowGroup>
-				{indexers.map((indexer) => (
-					<IndexerRow
-						key={indexer.id}
-						connectionId={connectionId}
-						indexer={indexer}
-						testResult={testResults.find(
-							({ indexerId }) => indexerId === indexer.id,
-						)}
-						onTestResults={addTestResults}
-					/>
-				))}
-			</RowGroup>
-		</Section>
-	);
-}
-
 export function IndexersTab({ connection }: ConnectionProps) {
 	const { t } = useTranslation();
-	const indexers = useResource(getIndexersResource(connection.id));
+	const state = useResource(getIndexersResource(connection.id));
+	const [testResults, setTestResults] = useState<
+		Record<string, IndexerTestResult>
+	>({});
+	const addTestResults = (results: IndexerTestResult[]) =>
+		setTestResults((previous) => ({
+			...previous,
+			...keyBy(results, ({ indexerId }) => indexerId),
+		}));
+	const testAllAction = useTestAllIndexersAction(connection.id, addTestResults);
+	const indexers = state.data?.items ?? [];
+	const group = {
+		id: "indexers",
+		title: t("indexers.tabs.indexers"),
+		trailing: <ActionButton action={testAllAction} />,
+		rows: indexers.map((indexer) => (
+			<IndexerRow
+				key={indexer.id}
+				connectionId={connection.id}
+				indexer={indexer}
+				testResult={testResults[indexer.id]}
+				onTestResults={addTestResults}
+			/>
+		)),
+	};
 	return (
-		<ResourcePage state={indexers}>
-			{({ items }) =>
-				items.length === 0 ? (
-					<EmptyState
-						icon={IndexerIcon}
-						title={t("indexers.emptyTitle")}
-						message={t("indexers.emptyMessage")}
-					/>
-				) : (
+		<GroupedList
+			state={state}
+			groups={[group]}
+			header={
+				indexers.length > 0 && (
 					<>
-						<IndexerSummary indexers={items} />
+						<IndexerSummary indexers={indexers} />
 						<HealthSection connectionId={connection.id} />
-						<IndexerSection connectionId={connection.id} indexers={items} />
 					</>
 				)
 			}
-		</ResourcePage>
+			empty={{
+				icon: IndexerIcon,
+				title: t("indexers.emptyTitle"),
+				message: t("indexers.emptyMessage"),
+			}}
+		/>
 	);
 }

@@ -6,10 +6,8 @@ import {
 import { formatCount } from "@palmrack/utils";
 import { maxBy, sumBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../components/empty-state";
 import { FigureRow } from "../../components/facts";
-import { ResourcePage } from "../../components/resource/resource-view";
-import { RowGroup, Section } from "../../components/section";
+import { GroupedList } from "../../components/resource/grouped-list";
 import type { ConnectionProps } from "../../components/services/service-tab";
 import { Card } from "../../primitives/card";
 import { DiskIcon } from "../../primitives/icons";
@@ -47,50 +45,35 @@ function DiskSummary({ disks }: { disks: NasDisk[] }) {
 	);
 }
 
-function DiskGroups({ disks }: { disks: NasDisk[] }) {
-	const { t } = useTranslation();
-	if (disks.length === 0) {
-		return (
-			<EmptyState
-				icon={DiskIcon}
-				title={t("nas.disks.emptyTitle")}
-				message={t("nas.disks.emptyMessage")}
-			/>
-		);
-	}
-	const groups = nasDiskRoles
-		.map((role) => ({
-			role,
-			members: disks.filter((disk) => disk.role === role),
-		}))
-		.filter(({ members }) => members.length > 0);
-	return (
-		<>
-			<DiskSummary disks={disks} />
-			{groups.map(({ role, members }) => (
-				<Section key={role} title={t(`nas.disks.roles.${role}`)}>
-					<RowGroup>
-						{members.map((disk) => (
-							<DiskRow key={disk.id} disk={disk} />
-						))}
-					</RowGroup>
-				</Section>
-			))}
-		</>
-	);
-}
-
 export function DisksTab({ connection }: ConnectionProps) {
-	const disks = useResource(getDisksResource(connection.id));
+	const { t } = useTranslation();
+	const state = useResource(getDisksResource(connection.id));
 	const array = useResource(getArrayResource(connection.id));
+	const disks = state.data?.items ?? [];
+	const groups = nasDiskRoles.map((role) => ({
+		id: role,
+		title: t(`nas.disks.roles.${role}`),
+		rows: disks
+			.filter((disk) => disk.role === role)
+			.map((disk) => <DiskRow key={disk.id} disk={disk} />),
+	}));
 	return (
-		<ResourcePage state={disks}>
-			{({ items }) => (
-				<>
-					{array.data && <FaultNotices array={array.data} />}
-					<DiskGroups disks={items} />
-				</>
-			)}
-		</ResourcePage>
+		<GroupedList
+			state={state}
+			groups={groups}
+			header={
+				state.data && (
+					<>
+						{array.data && <FaultNotices array={array.data} />}
+						{disks.length > 0 && <DiskSummary disks={disks} />}
+					</>
+				)
+			}
+			empty={{
+				icon: DiskIcon,
+				title: t("nas.disks.emptyTitle"),
+				message: t("nas.disks.emptyMessage"),
+			}}
+		/>
 	);
 }

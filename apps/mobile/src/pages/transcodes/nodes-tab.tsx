@@ -4,20 +4,19 @@ import { sumBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { useToggleAllNodesPauseAction } from "../../actions/transcodes";
 import { ActionIconButton } from "../../components/action-button";
-import { EmptyState } from "../../components/empty-state";
 import { FigureRow } from "../../components/facts";
 import { Notice } from "../../components/notice";
-import { ResourcePage } from "../../components/resource/resource-view";
+import { GroupedList } from "../../components/resource/grouped-list";
 import type { ConnectionProps } from "../../components/services/service-tab";
 import { Card } from "../../primitives/card";
 import { CpuIcon, PauseIcon } from "../../primitives/icons";
-import { VStack } from "../../primitives/stack";
 import {
 	getNodesResource,
 	getTranscodeStatisticsResource,
 } from "../../queries/transcodes";
 import { useResource } from "../../queries/use-resource";
-import { NodeCard } from "./node-card";
+import { NodeRow } from "./node-row";
+import { WorkerRow } from "./worker-row";
 
 function WorkSummary({
 	connectionId,
@@ -78,36 +77,44 @@ export function NodesTab({ connection }: ConnectionProps) {
 		...getNodesResource(connection.id),
 		refresh: "live",
 	});
+	const { items = [], areAllPaused } = nodes.data ?? {};
+	const groups = items.map((node) => ({
+		id: node.id,
+		rows: [
+			<NodeRow key={node.id} connectionId={connection.id} node={node} />,
+			...node.workers.map((worker) => (
+				<WorkerRow
+					key={worker.id}
+					connectionId={connection.id}
+					nodeId={node.id}
+					worker={worker}
+				/>
+			)),
+		],
+	}));
+	const header = items.length > 0 && (
+		<>
+			{areAllPaused && (
+				<Notice
+					tone="warning"
+					icon={PauseIcon}
+					title={t("transcodes.allPausedTitle")}
+					message={t("transcodes.allPausedMessage")}
+				/>
+			)}
+			<WorkSummary connectionId={connection.id} nodes={items} />
+		</>
+	);
 	return (
-		<ResourcePage state={nodes}>
-			{({ items, areAllPaused }) =>
-				items.length === 0 ? (
-					<EmptyState
-						icon={CpuIcon}
-						title={t("transcodes.node.emptyTitle")}
-						message={t("transcodes.node.emptyMessage")}
-					/>
-				) : (
-					<VStack gap={2}>
-						{areAllPaused && (
-							<Notice
-								tone="warning"
-								icon={PauseIcon}
-								title={t("transcodes.allPausedTitle")}
-								message={t("transcodes.allPausedMessage")}
-							/>
-						)}
-						<WorkSummary connectionId={connection.id} nodes={items} />
-						{items.map((node) => (
-							<NodeCard
-								key={node.id}
-								connectionId={connection.id}
-								node={node}
-							/>
-						))}
-					</VStack>
-				)
-			}
-		</ResourcePage>
+		<GroupedList
+			state={nodes}
+			groups={groups}
+			header={header}
+			empty={{
+				icon: CpuIcon,
+				title: t("transcodes.node.emptyTitle"),
+				message: t("transcodes.node.emptyMessage"),
+			}}
+		/>
 	);
 }

@@ -6,9 +6,7 @@ import { useToggleNodePauseAction } from "../../actions/transcodes";
 import { ActionIconButton } from "../../components/action-button";
 import { IconTile } from "../../components/icon-tile";
 import { Row } from "../../components/row";
-import { RowGroup } from "../../components/section";
 import { CpuIcon } from "../../primitives/icons";
-import { WorkerRow } from "./worker-row";
 
 function describeNode(
 	t: TFunction,
@@ -35,7 +33,7 @@ function describeNode(
 	);
 }
 
-export function NodeCard({
+export function NodeRow({
 	connectionId,
 	node,
 }: {
@@ -45,26 +43,16 @@ export function NodeCard({
 	const { t } = useTranslation();
 	const pauseAction = useToggleNodePauseAction(connectionId, node);
 	return (
-		<RowGroup>
-			<Row
-				title={node.name}
-				subtitle={describeNode(t, node)}
-				leading={
-					<IconTile
-						icon={CpuIcon}
-						tone={node.isPaused ? "secondary" : "accent"}
-					/>
-				}
-				trailing={<ActionIconButton action={pauseAction} isFilled isBold />}
-			/>
-			{node.workers.map((worker) => (
-				<WorkerRow
-					key={worker.id}
-					connectionId={connectionId}
-					nodeId={node.id}
-					worker={worker}
+		<Row
+			title={node.name}
+			subtitle={describeNode(t, node)}
+			leading={
+				<IconTile
+					icon={CpuIcon}
+					tone={node.isPaused ? "secondary" : "accent"}
 				/>
-			))}
-		</RowGroup>
+			}
+			trailing={<ActionIconButton action={pauseAction} isFilled isBold />}
+		/>
 	);
 }
