@@ -1,4 +1,5 @@
-import { atom, useAtomValue } from "jotai";
+import { atom, useAtomValue, useStore } from "jotai";
+import { useSyncExternalStore } from "react";
 
 const TICK_MS = 30_000;
 
@@ -13,4 +14,15 @@ currentTimeAtom.onMount = (setTime) => {
 /** Returns epoch milliseconds, updated every 30 s. */
 export function useCurrentTime(): number {
 	return useAtomValue(currentTimeAtom);
+}
+
+/** Calls `getValue` at each update of the time, and renders again only when its result changes. */
+export function useTimeDependentValue<
+	Value extends string | number | undefined,
+>(getValue: () => Value): Value {
+	const store = useStore();
+	return useSyncExternalStore(
+		(onTick) => store.sub(currentTimeAtom, onTick),
+		getValue,
+	);
 }
