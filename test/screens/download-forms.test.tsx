@@ -52,6 +52,17 @@ describe("adding", () => {
 		expect(await screen.findByText("Deep Winter")).toBeVisible();
 	});
 
+	it("says that a URL can still fail after the client has accepted it", async () => {
+		const { fake } = await openAddSheet("rtorrent");
+
+		await enterText("Magnet link or URL", `${fake.url}/missing.torrent`);
+		await pressButton("Add to rTorrent");
+
+		expect(
+			await screen.findByText(/^rTorrent has the link. If no download appears/),
+		).toBeOnTheScreen();
+	});
+
 	it("says that a file is a duplicate", async () => {
 		await submitFile(
 			"nzbget",

@@ -7,6 +7,8 @@ import { Icon } from "./icon";
 import { ErrorIcon, SuccessIcon } from "./icons";
 import { Text } from "./text";
 
+const READING_MS_PER_CHARACTER = 70;
+
 function ToastContent({
 	tone,
 	message,
@@ -41,7 +43,11 @@ export function ToastHost() {
 }
 
 export function showSuccessToast(message: string): void {
-	Toast.show({ type: "success", text1: message, visibilityTime: 2_500 });
+	Toast.show({
+		type: "success",
+		text1: message,
+		visibilityTime: Math.max(2_500, message.length * READING_MS_PER_CHARACTER),
+	});
 	AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -1,5 +1,9 @@
 import type { DownloadSource } from "@palmrack/api";
-import type { Connection, DownloadQueue } from "@palmrack/models";
+import {
+	type Connection,
+	type DownloadQueue,
+	isMagnetLink,
+} from "@palmrack/models";
 import { clearCombinedPause } from "@palmrack/state/src/combined-pause";
 import { getQueuePauseAtom } from "@palmrack/state/src/downloads";
 import { union } from "es-toolkit";
@@ -11,6 +15,7 @@ import {
 	RefreshIcon,
 	SpeedIcon,
 } from "../../primitives/icons";
+import { showSuccessToast } from "../../primitives/toast";
 import {
 	getDownloadHistoryResource,
 	getDownloadQueueResource,
@@ -127,8 +132,16 @@ export function useAddDownloadAction(
 		mutate: ({ getCapability }, { source, category }) =>
 			getCapability("downloads").addDownload(source, category),
 		invalidates: [{ connectionId, key: ["downloads"] }],
-		successMessage: t("downloads.add.success", { name }),
-		...callbacks,
+		onSuccess(result, download) {
+			const { source } = download;
+			// Most clients fetch a URL after they have answered, and some never report a dead one.
+			const isUrl = source.type === "link" && !isMagnetLink(source.url);
+			showSuccessToast(
+				t(isUrl ? "downloads.add.urlSent" : "downloads.add.success", { name }),
+			);
+			callbacks.onSuccess?.(result, download);
+		},
+		onError: callbacks.onError,
 	});
 }
 
