@@ -132,3 +132,13 @@ describe("transfers", () => {
 		);
 	});
 });
+
+it("removes the temporary files of earlier downloads at launch", async () => {
+	const app = await renderSshApp("/services/ssh?tab=files");
+	const { fileAccess } = app.dependencies;
+	fileAccess.createTemporaryFile("notes.md");
+
+	await app.restart();
+
+	expect(fileAccess.chunksByUri.size).toBe(0);
+});

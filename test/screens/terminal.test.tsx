@@ -87,6 +87,37 @@ describe("terminal", () => {
 		expect(host.shellInput).toBe("\x1b\t\x1b[A");
 	});
 
+	it("repeats an arrow key while it is held", async () => {
+		const { host } = await openTerminal();
+
+		await fireEvent(screen.getByLabelText("Left arrow"), "longPress");
+
+		await waitFor(() => expect(host.shellInput).toContain("\x1b[D".repeat(3)));
+	});
+
+	it("stops repeating an arrow key when it is released", async () => {
+		const { host } = await openTerminal();
+		await fireEvent(screen.getByLabelText("Left arrow"), "longPress");
+
+		await fireEvent(screen.getByLabelText("Left arrow"), "pressOut");
+		await fireEvent(screen.getByLabelText("Right arrow"), "longPress");
+
+		await waitFor(() => expect(host.shellInput).toContain("\x1b[C".repeat(4)));
+	});
+
+	it("goes Home on a long press of Services", async () => {
+		await openTerminal();
+
+		await fireEvent(
+			screen.getByRole("button", { name: "Services" }),
+			"longPress",
+		);
+
+		expect(
+			await screen.findByRole("tab", { name: /^Home/, selected: true }),
+		).toBeVisible();
+	});
+
 	it("sends Backspace before anything was typed", async () => {
 		const { host } = await openTerminal();
 

@@ -8,7 +8,9 @@ export interface IconButtonProps {
 	icon: IconGlyph;
 	/** The accessibility label. */
 	label: string;
+	accessibilityHint?: string;
 	onPress(): void;
+	onLongPress?(): void;
 	tone?: Tone;
 	isFilled?: boolean;
 	isBold?: boolean;
@@ -19,7 +21,9 @@ export interface IconButtonProps {
 export function IconButton({
 	icon,
 	label,
+	accessibilityHint,
 	onPress,
+	onLongPress,
 	tone,
 	isFilled,
 	isBold,
@@ -30,8 +34,10 @@ export function IconButton({
 		<Pressable
 			aria-label={label}
 			aria-busy={isPending}
+			accessibilityHint={accessibilityHint}
 			disabled={isDisabled || isPending}
 			onPress={onPress}
+			onLongPress={onLongPress}
 			style={[styles.button, isFilled && styles.filled]}
 		>
 			{isPending ? (

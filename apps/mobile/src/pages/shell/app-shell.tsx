@@ -22,6 +22,7 @@ import { VStack } from "../../primitives/stack";
 import { ToastHost } from "../../primitives/toast";
 import { useConnectionMonitor } from "../../queries/connection-monitor";
 import { confirmationAtom, sheetAtom } from "../../runtime/overlays";
+import { useDependencies } from "../../runtime/runtime-context";
 import { LockGate } from "./lock-gate";
 import { ShortcutListener } from "./shortcut-listener";
 import { ThemeProviders } from "./theme-providers";
@@ -48,6 +49,14 @@ function OverlayStack({ children }: PropsWithChildren) {
 	);
 }
 
+/** Runs at launch, because the receiving app can still read a shared file after the share sheet has closed. */
+function useTemporaryFileCleanup(): void {
+	const { fileAccess } = useDependencies();
+	useEffect(() => {
+		fileAccess.removeTemporaryFiles();
+	}, [fileAccess]);
+}
+
 export function AppShell({ children }: PropsWithChildren) {
 	const [areFontsLoaded, fontError] = useFonts({
 		Rubik_400Regular,
@@ -57,6 +66,7 @@ export function AppShell({ children }: PropsWithChildren) {
 	const isReady = areFontsLoaded || fontError !== null;
 	useAppliedTheme();
 	useConnectionMonitor();
+	useTemporaryFileCleanup();
 	useEffect(() => {
 		if (isReady) {
 			void SplashScreen.hideAsync();

@@ -1,6 +1,7 @@
 import { preferencesAtom } from "@palmrack/state";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { useGoHomeAction } from "../../../actions/navigation";
 import { useLocalAction } from "../../../actions/use-local-action";
 import { ActionIconButton } from "../../../components/action-button";
 import { ServiceSwitcher } from "../../../components/services/service-switcher";
@@ -17,6 +18,7 @@ export function TerminalHeaderActions({ connection }: ConnectionProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { classicLayout } = useAtomValue(preferencesAtom);
+	const goHomeAction = useGoHomeAction();
 	const clipboardAction = useLocalAction({
 		label: t("ssh.terminal.clipboard"),
 		icon: PasteIcon,
@@ -37,9 +39,11 @@ export function TerminalHeaderActions({ connection }: ConnectionProps) {
 				<IconButton
 					icon={ServicesIcon}
 					label={t("navigation.services")}
+					accessibilityHint={t("navigation.servicesHint")}
 					tone="accent"
 					isBold
 					onPress={() => openSheet(<ServiceSwitcher />)}
+					onLongPress={goHomeAction.run}
 				/>
 			)}
 		</>

@@ -1,5 +1,7 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { useInterval } from "usehooks-ts";
 import { playSelectionHaptic } from "../../../primitives/haptics";
 import { Icon, type IconGlyph } from "../../../primitives/icon";
 import {
@@ -14,6 +16,9 @@ import { HStack, VStack } from "../../../primitives/stack";
 import { Text } from "../../../primitives/text";
 import type { TerminalInput } from "./use-terminal-input";
 
+const REPEAT_DELAY_MS = 350;
+const REPEAT_INTERVAL_MS = 60;
+
 const ARROW_KEYS = [
 	{ key: "left", icon: ArrowLeftKeyIcon },
 	{ key: "down", icon: ArrowDownKeyIcon },
@@ -26,20 +31,31 @@ interface KeyProps {
 	/** Replaces the visible label. */
 	icon?: IconGlyph;
 	isSelected?: boolean;
+	/** Calls `onPress` repeatedly while the key is held. */
+	isRepeatable?: boolean;
 	onPress(): void;
 }
 
-function Key({ label, icon, isSelected, onPress }: KeyProps) {
+function Key({ label, icon, isSelected, isRepeatable, onPress }: KeyProps) {
+	const [isRepeating, setIsRepeating] = useState(false);
+	useInterval(onPress, isRepeating ? REPEAT_INTERVAL_MS : null);
 	const tone = isSelected ? "onAccent" : "text";
 	const handlePress = () => {
 		playSelectionHaptic();
 		onPress();
+	};
+	const startRepeating = () => {
+		onPress();
+		setIsRepeating(true);
 	};
 	return (
 		<Pressable
 			aria-label={label}
 			aria-selected={isSelected}
 			onPress={handlePress}
+			delayLongPress={REPEAT_DELAY_MS}
+			onLongPress={isRepeatable ? startRepeating : undefined}
+			onPressOut={() => setIsRepeating(false)}
 			style={styles.touchTarget}
 		>
 			<VStack
@@ -85,6 +101,7 @@ export function KeyBar({ input }: { input: TerminalInput }) {
 					key={key}
 					label={t(`ssh.keys.${key}`)}
 					icon={icon}
+					isRepeatable
 					onPress={() => input.sendKey(key)}
 				/>
 			))}
