@@ -1,4 +1,5 @@
 import type { Page } from "playwright-core";
+import { REINSTALLED_HOST_NAME } from "../../stand-ins/ssh";
 import type { Scene } from "../scene";
 
 /** Long enough for a few vitals samples, which the sparklines need. */
@@ -111,6 +112,17 @@ export const scenes: Scene[] = [
 				.click();
 			await page.goBack();
 			await page.getByText("Trust this host?").waitFor();
+		},
+	},
+	{
+		name: "ssh-host-key-changed",
+		path: "/connections/ssh",
+		async prepare(page) {
+			await page.getByLabel("Primary host").fill(REINSTALLED_HOST_NAME);
+			await pressButton(page, "Save");
+			await page.getByRole("tab", { name: "Home" }).first().waitFor();
+			await page.goto(new URL("/services/ssh", page.url()).href);
+			await page.getByText("Host key changed").waitFor();
 		},
 	},
 ];

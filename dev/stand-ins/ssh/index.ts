@@ -12,6 +12,11 @@ import { createHostState, type HostState } from "./host-state";
 import { createSftpChannel } from "./sftp";
 import { openShell } from "./shell";
 
+/** Presents another host key than every other address. */
+export const REINSTALLED_HOST_NAME = "reinstalled.test";
+const REINSTALLED_HOST_FINGERPRINT =
+	"SHA256:Zq4mW0cR7nVx2LhT9bKe5sYdJ1uGf8oPa3iNw6XtBvE";
+
 export interface SshStandIn extends SshConnector {
 	login: FakeLogin;
 	state: HostState;
@@ -27,7 +32,10 @@ function createSession(
 	const shellListeners: ShellListener[] = [];
 	let isOpen = true;
 	return {
-		hostKeyFingerprint: state.hostKeyFingerprint,
+		hostKeyFingerprint:
+			hostname === REINSTALLED_HOST_NAME
+				? REINSTALLED_HOST_FINGERPRINT
+				: state.hostKeyFingerprint,
 		serverVersion: "OpenSSH 10.0p2",
 		isOpen: () => isOpen,
 		async authenticate(credentials) {
