@@ -14,11 +14,18 @@ import {
 	saveConnectionAtom,
 	writeConnectionAtom,
 } from "@palmrack/state";
+import { trustHostKeyAtom } from "@palmrack/state/src/ssh";
 import { removeConnectionAlerts } from "./alerts/cleanup";
 import { unregisterDevice } from "./alerts/registration";
 import type { AppRuntime } from "./app-runtime";
 
 import { addDefaultCards } from "./card-catalog";
+
+/** An SSH host key, and the address that presented it. */
+export interface PresentedHostKey {
+	url: string;
+	fingerprint: string;
+}
 
 /** A connection as the editor produces it. */
 export interface ConnectionInput {
@@ -26,6 +33,19 @@ export interface ConnectionInput {
 	secrets: ConnectionSecrets;
 	/** Hosts that have just rejected this password in a Test. */
 	rejectedHosts?: Host[];
+	/** The key that the user accepted in a Test. It is stored only with the connection. */
+	acceptedHostKey?: PresentedHostKey;
+}
+
+/** Returns undefined once `draft` no longer has the address that presented the key. */
+export function getAcceptedFingerprint({
+	draft,
+	acceptedHostKey,
+}: ConnectionInput): string | undefined {
+	const urls = [draft.primaryUrl, draft.fallbackUrl];
+	return acceptedHostKey && urls.includes(acceptedHostKey.url)
+		? acceptedHostKey.fingerprint
+		: undefined;
 }
 
 function removeCachedData(
@@ -38,9 +58,15 @@ function removeCachedData(
 
 export async function saveConnection(
 	runtime: AppRuntime,
-	{ draft, secrets, rejectedHosts }: ConnectionInput,
+	input: ConnectionInput,
 ): Promise<void> {
+	const { draft, secrets, rejectedHosts } = input;
 	const previous = findConnection(runtime.store, draft.id);
+	const fingerprint = getAcceptedFingerprint(input);
+	// Saving starts a probe, which needs the key.
+	if (fingerprint) {
+		runtime.store.set(trustHostKeyAtom, draft.id, fingerprint);
+	}
 	await runtime.store.set(saveConnectionAtom, draft, secrets, rejectedHosts);
 	if (!previous) {
 		runtime.store.set(dashboardAtom, (dashboard) =>

@@ -8,6 +8,8 @@ export interface Confirmation {
 	title: string;
 	/** States the consequence. */
 	message: string;
+	/** Text that the user compares character by character, such as a fingerprint. */
+	code?: string;
 	/** The button's label, such as "Stop jellyfin". */
 	verb: string;
 	isDestructive?: boolean;

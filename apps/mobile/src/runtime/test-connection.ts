@@ -6,15 +6,24 @@ import {
 } from "@palmrack/api";
 import { testSshHost } from "@palmrack/api/src/ssh";
 import type { AppRuntime } from "./app-runtime";
-import type { ConnectionInput } from "./connection-lifecycle";
+import {
+	type ConnectionInput,
+	getAcceptedFingerprint,
+} from "./connection-lifecycle";
 import { getLoginOptions } from "./login-options";
 
 /** Tests every host of an unsaved connection at the same time. */
 export function testConnection(
 	{ store, dependencies }: AppRuntime,
-	{ draft, secrets }: ConnectionInput,
+	input: ConnectionInput,
 ): Promise<HostTestResult[]> {
-	const options = getLoginOptions(store, dependencies, draft, secrets);
+	const { draft, secrets } = input;
+	const loginOptions = getLoginOptions(store, dependencies, draft, secrets);
+	const options = {
+		...loginOptions,
+		getTrustedFingerprint: () =>
+			loginOptions.getTrustedFingerprint() ?? getAcceptedFingerprint(input),
+	};
 	const runTest =
 		getServiceDefinition(draft.kind).protocol === "ssh"
 			? testSshHost

@@ -20,7 +20,7 @@ function ConfirmationDialog({
 	confirmation: PendingConfirmation;
 }) {
 	const { t } = useTranslation();
-	const { title, message, verb, isDestructive, options, resolve } =
+	const { title, message, code, verb, isDestructive, options, resolve } =
 		confirmation;
 	const [checkedOptionIds, setCheckedOptionIds] = useState<string[]>([]);
 	const cancelConfirmation = () => resolve(undefined);
@@ -40,6 +40,11 @@ function ConfirmationDialog({
 							{title}
 						</Text>
 						<Text tone="secondary">{message}</Text>
+						{code !== undefined && (
+							<Text variant="monospace" selectable>
+								{code}
+							</Text>
+						)}
 						{options?.map(({ id, label }) => (
 							<OptionRow
 								key={id}
