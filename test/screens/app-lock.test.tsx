@@ -16,12 +16,16 @@ async function renderWithLock({
 	const device = Object.assign(dependencies.deviceLock.state, deviceState);
 	// The picker stays open for the whole test.
 	dependencies.fileAccess.pickFile = () => new Promise(() => undefined);
-	const { runtime } = await renderApp({
+	const { runtime, remountRoot } = await renderApp({
 		path,
 		dependencies,
 		prepare: ({ store }) => store.set(preferencesAtom, { appLock }),
 	});
-	return { device, isLockOn: () => runtime.store.get(preferencesAtom).appLock };
+	return {
+		device,
+		remountRoot,
+		isLockOn: () => runtime.store.get(preferencesAtom).appLock,
+	};
 }
 
 /** Launches with the lock on, passes it, and then makes every later authentication fail. */
@@ -54,6 +58,19 @@ it.each([
 	await renderUnlocked();
 
 	await leaveAppFor(absenceMs);
+
+	expect(screen.getByText(LOCKED_TITLE)).toBeVisible();
+});
+
+it("locks when the activity is recreated after the delay", async () => {
+	const { remountRoot } = await renderUnlocked();
+	await changeAppState("background");
+	const clock = jest
+		.spyOn(Date, "now")
+		.mockReturnValue(Date.now() + 2 * MINUTE_MS);
+
+	await remountRoot();
+	clock.mockRestore();
 
 	expect(screen.getByText(LOCKED_TITLE)).toBeVisible();
 });

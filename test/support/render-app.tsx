@@ -69,18 +69,25 @@ export async function renderApp({
 		addConnection(runtime, service);
 	}
 	await prepare?.(runtime);
-	await render(
-		<RuntimeProvider runtime={runtime}>
-			{isSystemLaunch ? (
-				<ExpoRoot context={routes} />
-			) : (
-				<ExpoRoot context={internalRoutes} location={path} />
-			)}
-		</RuntimeProvider>,
-	);
+	const mountRoot = () =>
+		render(
+			<RuntimeProvider runtime={runtime}>
+				{isSystemLaunch ? (
+					<ExpoRoot context={routes} />
+				) : (
+					<ExpoRoot context={internalRoutes} location={path} />
+				)}
+			</RuntimeProvider>,
+		);
+	await mountRoot();
 	return {
 		runtime,
 		dependencies,
+		/** Mounts the app again on the same runtime, as Android does when it recreates the activity. */
+		async remountRoot() {
+			await cleanup();
+			await mountRoot();
+		},
 		/** Quits the app and launches it again on the same device storage. */
 		async restart(nextPath = path) {
 			await closeApp();

@@ -14,6 +14,14 @@ import type { DeviceLock } from "../dependencies";
 
 const FULL_BLUR = 1;
 
+/** The library skips a repeated `preventScreenCaptureAsync`, but a recreated activity's window lacks the flag. */
+async function setSecureWindowFlag(isSecure: boolean): Promise<void> {
+	await allowScreenCaptureAsync();
+	if (isSecure) {
+		await preventScreenCaptureAsync();
+	}
+}
+
 export const deviceLock: DeviceLock = {
 	hasPasscode: async () =>
 		(await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
@@ -26,7 +34,7 @@ export const deviceLock: DeviceLock = {
 				? enableAppSwitcherProtectionAsync(FULL_BLUR)
 				: disableAppSwitcherProtectionAsync());
 		} else {
-			void (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+			void setSecureWindowFlag(isHidden);
 		}
 	},
 };

@@ -110,6 +110,8 @@ function subscribeToDevice(runtime: AppRuntime): () => void {
 	return () => {
 		unsubscribeFromNetwork();
 		appStateSubscription.remove();
+		// A recreated Android activity mounts the app again after the "active" event.
+		focusManager.setFocused(undefined);
 	};
 }
 

@@ -4,6 +4,7 @@ import {
 	type PropsWithChildren,
 	useEffect,
 	useEffectEvent,
+	useLayoutEffect,
 	useState,
 } from "react";
 import { useTranslation } from "react-i18next";
@@ -60,6 +61,8 @@ export function LockGate({ children }: PropsWithChildren) {
 	const [isActive, setIsActive] = useState(
 		AppState.currentState !== "background",
 	);
+	// A recreated Android activity mounts the app again on the same store, after the "active" event.
+	useLayoutEffect(() => lockIfDelayElapsed(store), [store]);
 	useEffect(() => {
 		const subscription = AppState.addEventListener("change", (appState) => {
 			if (appState === "background") {
