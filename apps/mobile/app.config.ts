@@ -52,6 +52,7 @@ function createBaseConfig(
 				"android.permission.READ_EXTERNAL_STORAGE",
 				"android.permission.WRITE_EXTERNAL_STORAGE",
 				"android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
+				"android.permission.READ_MEDIA_IMAGES",
 				"android.permission.SYSTEM_ALERT_WINDOW",
 			],
 		},

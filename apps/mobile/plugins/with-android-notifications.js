@@ -1,21 +1,16 @@
-const { cp } = require("node:fs/promises");
+const { readFileSync } = require("node:fs");
 const path = require("node:path");
-const {
-	withDangerousMod,
-	withProjectBuildGradle,
-} = require("expo/config-plugins");
+const { withProjectBuildGradle } = require("expo/config-plugins");
 const { insertAfterAnchor } = require("./insert-after-anchor");
+const { withAndroidFile } = require("./with-android-file");
 
 /** notifee and the patched expo-unified-push both look the drawable up by this name. */
-async function copyStatusBarIcon(mod) {
-	await cp(
-		path.join(__dirname, "../assets/notification-icon.xml"),
-		path.join(
-			mod.modRequest.platformProjectRoot,
-			"app/src/main/res/drawable/notification_icon.xml",
-		),
+function withStatusBarIcon(config) {
+	return withAndroidFile(
+		config,
+		"res/drawable/notification_icon.xml",
+		readFileSync(path.join(__dirname, "../assets/notification-icon.xml")),
 	);
-	return mod;
 }
 
 /** notifee adds this repository itself, but too late for `expo run:android`, which configures projects on demand. */
@@ -34,7 +29,4 @@ function addNotifeeRepository(mod) {
 }
 
 module.exports = (config) =>
-	withProjectBuildGradle(
-		withDangerousMod(config, ["android", copyStatusBarIcon]),
-		addNotifeeRepository,
-	);
+	withProjectBuildGradle(withStatusBarIcon(config), addNotifeeRepository);
