@@ -11,6 +11,7 @@ import {
 } from "@palmrack/test/support/widget-fixtures";
 import { colord } from "colord";
 import { describe, expect, it } from "vitest";
+import { INVALID_LINK_PATH, resolveLink } from "../src/runtime/link-routing";
 import { getWidgetTimeline } from "../src/widgets/timeline";
 
 describe.each(widgetCases)("$name", ({ name, headline, path }) => {
@@ -26,6 +27,15 @@ describe.each(widgetCases)("$name", ({ name, headline, path }) => {
 	it("links to the matching screen", () => {
 		expect(getProps(widgetInputs.fresh).url).toBe(`palmrack://${path}`);
 	});
+
+	it.each(["fresh", "disabled", "empty"])(
+		"has a link that the app accepts when %s",
+		(state) => {
+			const { url } = getProps(widgetInputs[state]);
+
+			expect(resolveLink(url)).not.toBe(INVALID_LINK_PATH);
+		},
+	);
 
 	it("shows stale data with its date and time", () => {
 		const props = getProps(widgetInputs.stale);

@@ -109,12 +109,14 @@ function createProps(
 	};
 }
 
+/** Returns the props of a widget that no enabled connection can feed. */
 function getSetupProps(name: WidgetName, input: WidgetInput): WidgetProps {
-	const isDisabled = input.connections.some((connection) =>
-		canFeedCard(connection, widgetDefinitions[name].cardType),
+	const definition = widgetDefinitions[name];
+	const disabledConnection = input.connections.find((connection) =>
+		canFeedCard(connection, definition.cardType),
 	);
-	return isDisabled
-		? createProps(name, input, "connections", {
+	return disabledConnection
+		? createProps(name, input, getPath(definition, [disabledConnection]), {
 				headline: t("widgets.disabled.title"),
 				caption: t("widgets.disabled.hint"),
 			})
