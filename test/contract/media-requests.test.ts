@@ -29,8 +29,8 @@ const EXCEPTIONS: ContractException[] = [
 	},
 	{
 		violation:
-			/undeclared response property \S*\/media(Info)?\/(mediaType|status4k|downloadStatus(4k)?)$/,
-		reason: "MediaInfo omits four fields of the entity.",
+			/undeclared response property \S*\/media(Info)?\/(mediaType|status4k|externalServiceId(4k)?|downloadStatus(4k)?)$/,
+		reason: "MediaInfo omits these fields of the entity.",
 	},
 	{
 		violation: /undeclared response property \S*\/displayName$/,

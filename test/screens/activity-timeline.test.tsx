@@ -4,7 +4,7 @@ import { getItemByTitle } from "../fake-server/servarr/library/state";
 import { renderApp } from "../support/render-app";
 import { getServerRequest } from "../support/request-screens";
 import { startFake } from "../support/test-server";
-import { pressButton } from "../support/user-actions";
+import { pressButton, pullToRefresh } from "../support/user-actions";
 
 async function renderRequest(requestService, title, otherServices) {
 	const { id } = await getServerRequest(requestService, title);
@@ -51,6 +51,21 @@ describe("on a request", () => {
 		expect(
 			await screen.findByLabelText(/^Download: in progress/),
 		).toBeVisible();
+	});
+
+	it("finds a newly added title on a pull", async () => {
+		const radarr = await startFake(fakeFactories.radarr);
+		const { items } = radarr.state;
+		radarr.state.items = [];
+		await renderRequest(await startFake(fakeFactories.ombi), "Low Orbit", [
+			radarr,
+		]);
+		await screen.findByLabelText(/^Add to library: in progress/);
+		radarr.state.items = items;
+
+		await pullToRefresh("scroll-page");
+
+		expect(await screen.findByLabelText("Import: stuck")).toBeVisible();
 	});
 
 	it("shows the request's stages and names a manager that hangs", async () => {

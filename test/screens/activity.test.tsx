@@ -1,5 +1,6 @@
 import { preferencesAtom } from "@palmrack/state";
 import { screen, waitFor } from "@testing-library/react-native";
+import { downloadsFakes } from "../fake-server/groups/downloads";
 import { fakeFactories } from "../fake-server/registry";
 import { startLinkedStack } from "../support/linked-services";
 import { renderApp } from "../support/render-app";
@@ -93,6 +94,17 @@ describe("joins", () => {
 
 		expect(
 			await screen.findByRole("button", { name: /^3 Playing/ }),
+		).toBeVisible();
+	});
+
+	it("counts the downloads of all six kinds of client", async () => {
+		await renderApp({
+			services: await startFakes(...Object.keys(downloadsFakes)),
+			path: "/activity",
+		});
+
+		expect(
+			await screen.findByRole("button", { name: /^78 Downloads/ }),
 		).toBeVisible();
 	});
 

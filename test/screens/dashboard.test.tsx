@@ -1,5 +1,5 @@
 import { seedDashboard } from "@palmrack/dev/seed-dashboard";
-import { dashboardAtom } from "@palmrack/state";
+import { dashboardAtom, preferencesAtom } from "@palmrack/state";
 import {
 	act,
 	fireEvent,

@@ -39,6 +39,8 @@ export function syncRequest(
 	const releasedLocations = listLocations([item]).filter(
 		(location) => isRequested(location) && isReleased(location.entry),
 	);
+	// The seeded library dates its titles without regard to their requests.
+	item.addedAt = Math.max(item.addedAt, request.requestedAt);
 	request.libraryItemId = item.id;
 	request.download = manager.queue.find(({ locations }) =>
 		locations.some(isRequested),

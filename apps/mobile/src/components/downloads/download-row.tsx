@@ -17,7 +17,7 @@ import { Icon } from "../../primitives/icon";
 import { Pressable } from "../../primitives/pressable";
 import { ProgressRing } from "../../primitives/progress-ring";
 import { HStack, VStack } from "../../primitives/stack";
-import { layout } from "../../theme/tokens";
+import { layout, spacing } from "../../theme/tokens";
 import { DragHandle } from "../reorder-list";
 import { Row } from "../row";
 import { DownloadCaption } from "./download-caption";
@@ -76,6 +76,7 @@ export const DownloadRow = memo(function DownloadRow({
 			})}
 			disabled={toggleAction.isDisabled}
 			onPress={toggleAction.run}
+			style={heading && { marginLeft: spacing(0.5) }}
 		>
 			<ProgressRing
 				progress={item.progress}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { refreshAllConnections } from "../../queries/refresh-all";
 import { refreshVisibleResources } from "../../queries/resource";
 import type { ResourceState } from "../../queries/use-resource";
 import { useRuntime } from "../../runtime/runtime-context";
@@ -28,20 +29,31 @@ export function ResourceView<Data>({
 	);
 }
 
+interface ResourcePageProps<Data> extends ResourceViewProps<Data> {
+	maxWidth?: number;
+	/** Makes a pull refresh the visible resources of every connection. */
+	hasOtherServices?: boolean;
+}
+
 /** A scrolling page around one main resource. A pull also refreshes the connection's other visible resources. */
 export function ResourcePage<Data>({
 	state,
 	skeleton,
 	maxWidth,
+	hasOtherServices,
 	children,
-}: ResourceViewProps<Data> & { maxWidth?: number }) {
+}: ResourcePageProps<Data>) {
 	const runtime = useRuntime();
 	const hasFailed = state.data === undefined && state.error;
+	const refreshPage = () => {
+		if (hasOtherServices) {
+			// Not awaited, so another service that hangs does not hold the spinner.
+			void refreshAllConnections(runtime);
+		}
+		return refreshVisibleResources(runtime, state.connectionId);
+	};
 	return (
-		<ScrollPage
-			maxWidth={maxWidth}
-			onRefresh={() => refreshVisibleResources(runtime, state.connectionId)}
-		>
+		<ScrollPage maxWidth={maxWidth} onRefresh={refreshPage}>
 			<ResourceNotice state={state} />
 			{hasFailed ? (
 				<ResourceError state={state} />

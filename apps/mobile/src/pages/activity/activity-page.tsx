@@ -14,7 +14,8 @@ function ActivityOverview() {
 	const { t } = useTranslation();
 	const activity = useActivity();
 	const addServiceAction = useAddServiceAction();
-	const { states, clientQueues } = activity;
+	const { statesBySection, clientQueues } = activity;
+	const states = Object.values(statesBySection).flat();
 	const rows = listOverviewRows(activity);
 	const summary = (
 		<Card>

@@ -1,10 +1,11 @@
 import type {
 	DownloadItem,
 	JoinedDownload,
-	LibrarySubject,
+	LibraryQueueItem,
 } from "@palmrack/models";
 import { joinFacts, splitReleaseName } from "@palmrack/utils";
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { DownloadRow } from "../../components/downloads/download-row";
 import { LibraryRowArtwork } from "../../components/library/library-artwork";
 import { LibraryQueueRow } from "../../components/library/queue-row";
@@ -17,7 +18,7 @@ interface ClientRowProps {
 	clientId: string;
 	item: DownloadItem;
 	managerId?: string;
-	subject?: LibrarySubject;
+	queueItem?: LibraryQueueItem;
 }
 
 /** Memoized on the joined parts, which a poll keeps, while it replaces every `JoinedDownload`. */
@@ -25,18 +26,27 @@ const ClientRow = memo(function ClientRow({
 	clientId,
 	item,
 	managerId,
-	subject,
+	queueItem,
 }: ClientRowProps) {
+	const { t } = useTranslation();
 	const connection = useConnection(clientId);
 	if (!connection) {
 		return null;
 	}
 	const release = splitReleaseName(item.title);
+	const subject = queueItem?.subject;
+	const importStatus =
+		queueItem?.state === "importBlocked" &&
+		t("library.queue.states.importBlocked");
 	const heading =
 		managerId && subject
 			? {
 					title: subject.title,
-					tags: joinFacts(describeSubject(subject), connection.name),
+					tags: joinFacts(
+						importStatus,
+						describeSubject(subject),
+						connection.name,
+					),
 					leading: (
 						<LibraryRowArtwork
 							connectionId={managerId}
@@ -65,7 +75,7 @@ export function JoinedDownloadRow({
 				clientId={client.connectionId}
 				item={client.item}
 				managerId={manager?.connectionId}
-				subject={manager?.item.subject}
+				queueItem={manager?.item}
 			/>
 		);
 	}

@@ -13,12 +13,12 @@ function SectionList({ sectionId }: { sectionId: SectionId }) {
 	const { t } = useTranslation();
 	const activity = useActivity();
 	const goBackAction = useGoBackAction();
-	const { states, clientQueues } = activity;
+	const { statesBySection, clientQueues } = activity;
 	const hasSummary = sectionId === "downloads" && clientQueues.length > 0;
 	return (
 		<ActivityList
 			rows={listSectionRows(activity, sectionId)}
-			states={states}
+			states={statesBySection[sectionId]}
 			header={
 				hasSummary && (
 					<Card>

@@ -132,7 +132,11 @@ export function RequestPage({
 				<ArtworkBackdrop connectionId={connection.id} artwork={title?.poster} />
 			}
 		>
-			<ResourcePage state={state} skeleton={<DetailHeaderSkeleton />}>
+			<ResourcePage
+				state={state}
+				skeleton={<DetailHeaderSkeleton />}
+				hasOtherServices
+			>
 				{(request) => (
 					<RequestDetails
 						connectionId={connection.id}

@@ -36,7 +36,10 @@ export function useActivity() {
 	);
 	return {
 		attentionItems: attention.items,
-		streams: mergeStreams(toConnectionLists(streamLists)),
+		// The last streams of a service that no longer answers have probably ended.
+		streams: mergeStreams(
+			toConnectionLists(streamLists.filter(({ error }) => !error)),
+		),
 		requests: flattenConnectionLists(toConnectionLists(requestPages)),
 		/** For each service, the number of pending requests beyond its first page. */
 		unlistedRequests: requestPages
@@ -50,7 +53,11 @@ export function useActivity() {
 			toConnectionLists(managerQueues),
 		),
 		clientQueues,
-		// `attention.states` includes both kinds of queue.
-		states: [...attention.states, ...streamLists, ...requestPages],
+		statesBySection: {
+			attention: attention.states,
+			streams: streamLists,
+			requests: requestPages,
+			downloads: [...clientQueues, ...managerQueues],
+		},
 	};
 }

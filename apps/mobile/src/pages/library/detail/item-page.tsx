@@ -149,7 +149,11 @@ export function ItemPage({
 				/>
 			}
 		>
-			<ResourcePage state={detail} skeleton={<DetailHeaderSkeleton />}>
+			<ResourcePage
+				state={detail}
+				skeleton={<DetailHeaderSkeleton />}
+				hasOtherServices
+			>
 				{(item) => <ItemSections connectionId={connection.id} item={item} />}
 			</ResourcePage>
 		</Screen>
