@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { generateKeyPairSync, randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { userInfo } from "node:os";
 import { join } from "node:path";
@@ -125,6 +125,27 @@ describe("private keys", () => {
 		const keyImport = await nodeSshConnector.importPrivateKey(keyText, "");
 
 		expect(keyImport).toEqual({ isOk: false, errorCode: "publicKey" });
+	});
+
+	it.each([
+		["a plain", {}],
+		["an encrypted", { cipher: "aes-256-cbc", passphrase: randomUUID() }],
+	])("recognises %s PKCS #8 key", async (_description, encryption) => {
+		const keyText = generateKeyPairSync("ed25519")
+			.privateKey.export({ type: "pkcs8", format: "pem", ...encryption })
+			.toString();
+
+		const keyImport = await nodeSshConnector.importPrivateKey(keyText, "");
+
+		expect(keyImport).toEqual({ isOk: false, errorCode: "pkcs8Format" });
+	});
+
+	it("recognises a PuTTY key", async () => {
+		const keyText = "PuTTY-User-Key-File-3: ssh-ed25519\nEncryption: none\n";
+
+		const keyImport = await nodeSshConnector.importPrivateKey(keyText, "");
+
+		expect(keyImport).toEqual({ isOk: false, errorCode: "puttyFormat" });
 	});
 
 	it("refuses a truncated key", async ({ server }) => {

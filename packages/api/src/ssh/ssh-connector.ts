@@ -51,7 +51,12 @@ export interface SshSession {
 }
 
 export type PrivateKeyErrorCode =
-	"passphraseRequired" | "wrongPassphrase" | "publicKey" | "unsupportedFormat";
+	| "passphraseRequired"
+	| "wrongPassphrase"
+	| "publicKey"
+	| "pkcs8Format"
+	| "puttyFormat"
+	| "unsupportedFormat";
 
 export type PrivateKeyImport =
 	| { isOk: true; privateKey: string }

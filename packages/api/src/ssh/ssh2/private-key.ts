@@ -68,6 +68,16 @@ function parseKey(keyText: string, passphrase?: string): ParsedKey | Error {
 	return result ?? new Error("Malformed key");
 }
 
+/** ssh2 reads no PKCS #8 key, and of PuTTY's only version 2 with RSA or DSA. */
+function getFormatErrorCode(keyText: string): PrivateKeyErrorCode {
+	if (/-----BEGIN (ENCRYPTED )?PRIVATE KEY-----/.test(keyText)) {
+		return "pkcs8Format";
+	}
+	return keyText.includes("PuTTY-User-Key-File")
+		? "puttyFormat"
+		: "unsupportedFormat";
+}
+
 function decryptKey(
 	keyText: string,
 	passphrase: string,
@@ -77,7 +87,7 @@ function decryptKey(
 		return plainKey.isPrivateKey() ? plainKey : "publicKey";
 	}
 	if (!plainKey.message.includes("no passphrase given")) {
-		return "unsupportedFormat";
+		return getFormatErrorCode(keyText);
 	}
 	if (passphrase === "") {
 		return "passphraseRequired";
