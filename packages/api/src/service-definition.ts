@@ -49,6 +49,8 @@ export interface HttpServiceDefinition extends BaseServiceDefinition {
 	requiresAuthorizationHeader?: boolean;
 	/** Path of the service's own web interface below the base URL. The default is "/". */
 	webAppPath?: string;
+	/** For a kind with one route. Matches the end of a URL that names this route, and replaces every request's `path`. */
+	endpointPathPattern?: RegExp;
 	createAuthenticator: AuthenticatorFactory;
 	/** Returns whether this kind answers. `send` adds no credential, and maps only a 429 or 5xx to an error. */
 	checkIdentity(send: SendRequest): Promise<boolean>;

@@ -145,7 +145,10 @@ function callMethod(
 
 export function createRtorrentFake(
 	login: FakeLogin,
-	options?: FakeDownloadOptions,
+	{
+		endpointPath = "/RPC2",
+		...options
+	}: FakeDownloadOptions & { endpointPath?: string } = {},
 ): FakeService<RtorrentState> {
 	const state: RtorrentState = {
 		...createDownloadState("rtorrent", { version: "0.9.8", ...options }),
@@ -153,7 +156,7 @@ export function createRtorrentFake(
 	};
 	const router = Router();
 	router.post(
-		"/RPC2",
+		endpointPath,
 		requireBasicLogin(login, "rpc"),
 		({ body }, response) => {
 			updateSpeeds(state);

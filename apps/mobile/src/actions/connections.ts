@@ -1,4 +1,8 @@
-import { getHostUrl, getServiceDefinition } from "@palmrack/api";
+import {
+	getHostUrl,
+	getServiceDefinition,
+	splitEndpointUrl,
+} from "@palmrack/api";
 import type { Connection } from "@palmrack/models";
 import { getHealthAtom } from "@palmrack/state";
 import { useAtomValue } from "jotai";
@@ -27,9 +31,9 @@ export function useOpenWebAppAction(
 	if (definition.protocol !== "http") {
 		return undefined;
 	}
-	const baseUrl = getHostUrl(
-		connection,
-		activeHost === "fallback" ? "fallback" : "primary",
+	const { baseUrl } = splitEndpointUrl(
+		getHostUrl(connection, activeHost === "fallback" ? "fallback" : "primary"),
+		definition,
 	);
 	return {
 		label: t("navigation.openWebApp"),

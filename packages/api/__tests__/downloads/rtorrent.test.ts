@@ -1,9 +1,34 @@
 import { createRtorrentFake } from "@palmrack/test/fake-server/rtorrent";
-import { generateMagnetLink } from "@palmrack/test/support/download-fixtures";
+import {
+	createDownloadsClient,
+	generateMagnetLink,
+} from "@palmrack/test/support/download-fixtures";
+import { startFake } from "@palmrack/test/support/test-server";
 import { expect, it } from "vitest";
 import { startDownloadClient } from "./start-client";
 
 const startRtorrent = () => startDownloadClient(createRtorrentFake);
+
+it.each([
+	"/RPC2",
+	"/RPC10",
+	"/xmlrpc",
+	"/xmlrpc/RPC2",
+	"/rutorrent/plugins/httprpc/action.php",
+	"/user/rutorrent/plugins/rpc/rpc.php",
+])("reads the queue from the endpoint %s", async (endpointPath) => {
+	const fake = await startFake((login) =>
+		createRtorrentFake(login, { jobCount: 2, endpointPath }),
+	);
+	const downloads = createDownloadsClient({
+		...fake,
+		url: fake.url + endpointPath,
+	});
+
+	const { items } = await downloads.getQueue();
+
+	expect(items).toHaveLength(2);
+});
 
 it("resumes a torrent that another interface paused with d.pause", async () => {
 	const { fake, downloads, addJob } = await startRtorrent();

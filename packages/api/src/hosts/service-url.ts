@@ -1,7 +1,10 @@
 import type { Login } from "@palmrack/models";
 import { attempt } from "es-toolkit";
 import ipaddr from "ipaddr.js";
-import type { ServiceDefinition } from "../service-definition";
+import type {
+	HttpServiceDefinition,
+	ServiceDefinition,
+} from "../service-definition";
 
 const HTTPS_PORTS = ["443", "8443"];
 const PRIVATE_NAME_PATTERN =
@@ -102,4 +105,15 @@ export function parseServiceUrl(
 		url: origin + removePastedPath(path, rules.pastedPathPattern),
 		login,
 	};
+}
+
+/** Separates the part of `url` that `endpointPathPattern` matches, if there is one. */
+export function splitEndpointUrl(
+	url: string,
+	{ endpointPathPattern }: HttpServiceDefinition,
+): { baseUrl: string; endpointPath?: string } {
+	const endpointPath = endpointPathPattern?.exec(new URL(url).pathname)?.[0];
+	return endpointPath
+		? { baseUrl: url.slice(0, -endpointPath.length), endpointPath }
+		: { baseUrl: url };
 }

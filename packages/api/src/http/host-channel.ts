@@ -70,7 +70,7 @@ export class HostChannel {
 
 	private async sendWithRedirects(
 		{
-			path,
+			path: requestPath,
 			query,
 			method,
 			body,
@@ -83,6 +83,7 @@ export class HostChannel {
 		}: ChannelRequest,
 		cookieJar: CookieJar,
 	): Promise<ServiceResponse> {
+		const path = this.config.endpointPath ?? requestPath;
 		let url = this.baseUrl + appendQuery(path, query);
 		let baseUrl: string | undefined;
 		for (

@@ -8,8 +8,8 @@ import {
 	type Host,
 } from "@palmrack/models";
 import { getHostUrl, getSelfSignedHosts } from "../hosts/order-hosts";
-import { parseServiceUrl } from "../hosts/service-url";
-import type { ServiceDefinition } from "../service-definition";
+import { parseServiceUrl, splitEndpointUrl } from "../hosts/service-url";
+import type { HttpServiceDefinition } from "../service-definition";
 import { ServiceError } from "../service-error";
 import { encodeBasicAuthorization, encodeComponent } from "./encoding";
 
@@ -35,6 +35,8 @@ export interface ClientConnection
 /** Everything that requests to one host of a connection have in common. */
 export interface HostConfig {
 	baseUrl: string;
+	/** Replaces the `path` of every request. */
+	endpointPath?: string;
 	/** Custom headers and the proxy's `authorization`, with lower-case names. */
 	headers: Record<string, string>;
 	credentials: Credentials;
@@ -42,7 +44,7 @@ export interface HostConfig {
 }
 
 export function createHostConfig(
-	definition: ServiceDefinition,
+	definition: HttpServiceDefinition,
 	connection: ClientConnection,
 	credentials: Credentials,
 	host: Host,
@@ -57,7 +59,7 @@ export function createHostConfig(
 		value.trim(),
 	]);
 	return {
-		baseUrl: address.url,
+		...splitEndpointUrl(address.url, definition),
 		headers: {
 			...(login && {
 				authorization: encodeBasicAuthorization(login.username, login.password),

@@ -11,7 +11,8 @@ export const rtorrentDefinition = defineDownloadClient({
 	authTypes: ["basic"],
 	isCredentialOptional: true,
 	requiresAuthorizationHeader: true,
-	pastedPathPattern: /\/RPC2$/i,
+	// The web server decides where XML-RPC is mounted. ruTorrent's httprpc and rpc plugins forward it.
+	endpointPathPattern: /\/(RPC\d+|xmlrpc|(plugins\/\w+\/)?\w+\.php)$/i,
 	createAuthenticator: createBasicAuthenticator,
 	async checkIdentity(send) {
 		const response = await send(createRpcRequest("system.client_version"));
