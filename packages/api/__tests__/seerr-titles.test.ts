@@ -92,6 +92,41 @@ it.each(["3.5.2", "develop-1a2b3c"])(
 	},
 );
 
+it("uses the image proxy of a server that caches images and reports no version", async () => {
+	const { mediaRequests } = await startRequestManager(createSeerrFake, {
+		version: "develop-1a2b3c",
+	});
+
+	const title = await mediaRequests.getTitle?.(getTmdbRef("Drift"));
+
+	expect(title?.poster).toMatch(/^\/imageproxy\/tmdb/);
+});
+
+// The first read of the settings is the identity check.
+it.each([
+	["/api/v1/status", 1],
+	["/api/v1/settings/public", 2],
+])(
+	"uses the image proxy after %s failed in the probe",
+	async (path, failedRequestNumber) => {
+		const { fake, mediaRequests } =
+			await startRequestManager(createJellyseerrFake);
+		fake.state.publicSettings.cacheImages = false;
+		let requestCount = 0;
+		fake.intercept(
+			Router().get(path, (_request, response, next) =>
+				++requestCount === failedRequestNumber
+					? response.sendStatus(500)
+					: next(),
+			),
+		);
+
+		const title = await mediaRequests.getTitle?.(getTmdbRef("Drift"));
+
+		expect(title?.poster).toMatch(/^\/imageproxy\/tmdb/);
+	},
+);
+
 it("encodes a search term strictly enough for the request validator", async () => {
 	const { fake, mediaRequests } =
 		await startRequestManager(createOverseerrFake);

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import type { HttpClient, SendRequest } from "../../http/service-request";
 import { lenient } from "../../http/service-response";
-import type { ServiceStatus } from "../../service-definition";
+import type { ServiceContext, ServiceStatus } from "../../service-definition";
 import { ignoreServiceError } from "../request-managers/request-guards";
 
 const PUBLIC_SETTINGS_PATH = "/api/v1/settings/public";
@@ -56,4 +56,38 @@ export async function getSeerrStatus(http: HttpClient): Promise<ServiceStatus> {
 		verifyApiKey(http),
 	]);
 	return { version, flags };
+}
+
+async function readMissingFields(
+	http: HttpClient,
+	status: ServiceStatus,
+): Promise<ServiceStatus> {
+	const [version = "", flags] = await Promise.all([
+		status.version || readVersion(http).catch(ignoreServiceError),
+		status.flags ?? readFlags(http),
+	]);
+	return { version, flags };
+}
+
+/**
+ * Returns a function that repeats the reads that the probe gave up on, once per probe.
+ * It fails while the settings cannot be read, because a title is stored for weeks with
+ * the poster address that they decide.
+ */
+export function createStatusReader({
+	http,
+	getProbedStatus,
+}: ServiceContext): () => Promise<ServiceStatus> {
+	const readsByProbe = new WeakMap<ServiceStatus, Promise<ServiceStatus>>();
+	return async () => {
+		const probedStatus = await getProbedStatus();
+		const read =
+			readsByProbe.get(probedStatus) ??
+			readMissingFields(http, probedStatus).catch((error) => {
+				readsByProbe.delete(probedStatus);
+				throw error;
+			});
+		readsByProbe.set(probedStatus, read);
+		return read;
+	};
 }

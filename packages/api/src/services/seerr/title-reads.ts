@@ -22,6 +22,7 @@ import {
 } from "../request-managers/fields";
 import { matchesVersion } from "../server-version";
 import { requestRowSchema, toAvailability } from "./request-row";
+import { createStatusReader } from "./status";
 
 const MAX_CONCURRENT_TITLE_READS = 4;
 
@@ -69,10 +70,11 @@ function toPoster(posterPath: string, server: ServiceStatus): ArtworkRef {
 	if (server.flags?.isOverseerr) {
 		return `/imageproxy${TMDB_POSTER_PATH}${posterPath}`;
 	}
-	const proxyVersionRange = server.flags?.cacheImages
-		? ">=2.6.0"
-		: ">=2.6.0 <3.5.2";
-	return matchesVersion(server, proxyVersionRange)
+	// `cacheImages` turns the proxy on, so only a version known to be too old rules it out.
+	const hasProxy = server.flags?.cacheImages
+		? !matchesVersion(server, "<2.6.0")
+		: matchesVersion(server, ">=2.6.0 <3.5.2");
+	return hasProxy
 		? `/imageproxy/tmdb${TMDB_POSTER_PATH}${posterPath}`
 		: toTmdbPosterUrl(posterPath);
 }
@@ -117,13 +119,14 @@ function toRequestableSeasons(
 		}));
 }
 
-export function createTitleReads({
-	http,
-	getProbedStatus,
-}: ServiceContext): Pick<
+export function createTitleReads(
+	context: ServiceContext,
+): Pick<
 	MediaRequestsCapability,
 	"getTitle" | "searchTitles" | "getRequestOptions"
 > {
+	const { http } = context;
+	const readStatus = createStatusReader(context);
 	const limitConcurrency = pLimit(MAX_CONCURRENT_TITLE_READS);
 	// The explicit timeout keeps a slow answer from TMDB from starting a host selection.
 	const readDetails = ({ mediaType, tmdbId }: TmdbRef, options?: ReadOptions) =>
@@ -139,7 +142,7 @@ export function createTitleReads({
 			);
 			return toRequestTitle(
 				response.parse(namedTitleSchema),
-				await getProbedStatus(),
+				await readStatus(),
 			);
 		},
 		async searchTitles(term, options) {
@@ -148,7 +151,7 @@ export function createTitleReads({
 				query: { query: term, page: 1 },
 				...options,
 			});
-			const server = await getProbedStatus();
+			const server = await readStatus();
 			const rows = response
 				.parse(searchSchema)
 				.results.filter((row) => v.is(requestableRowSchema, row));
@@ -162,7 +165,7 @@ export function createTitleReads({
 			}));
 		},
 		async getRequestOptions(media, options) {
-			const server = await getProbedStatus();
+			const server = await readStatus();
 			if (media.mediaType === "movie") {
 				return {
 					canRequest4k: server.flags?.movie4kEnabled ?? false,
