@@ -83,8 +83,13 @@ async function callQueueWrites(library: LibraryCapability) {
 		await library.listImportCandidates(downloadId),
 	);
 	invariant(match, "The first file has no match");
+	const correctedQuality = getRow(await library.listQualities());
 	await library.importFiles(downloadId, [
-		{ ...candidate, match: { ...match, albumReleaseId: undefined } },
+		{
+			...candidate,
+			correctedQuality,
+			match: { ...match, albumReleaseId: undefined },
+		},
 	]);
 	const { id } = getRow(await library.getQueue());
 	await library.removeQueueItem(id, {

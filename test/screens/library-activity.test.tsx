@@ -110,6 +110,20 @@ describe("manual import", () => {
 		).toBeDefined();
 	});
 
+	it("imports a file with a corrected quality", async () => {
+		const { fake } = await renderLibrary("radarr", "?tab=queue");
+		await pressButton("Manual Import");
+
+		await pressButton(/Change Quality/);
+		await pressRole("radio", "Bluray-1080p");
+		await pressButton("Import 1 File");
+		await screen.findByText("Import finished");
+
+		expect(fake.state.commands[0].body.files).toMatchObject([
+			{ quality: { quality: { name: "Bluray-1080p" } } },
+		]);
+	});
+
 	it("matches an unknown file to a series, season and episode", async () => {
 		const { fake } = await renderLibrary("sonarr", "?tab=queue", ({ state }) =>
 			Object.assign(state.queue[0], { state: "importBlocked", locations: [] }),

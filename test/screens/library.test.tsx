@@ -163,6 +163,18 @@ describe("Add Media", () => {
 		]);
 	});
 
+	it("adds a series with the chosen type", async () => {
+		const { fake } = await renderLibrary("sonarr", "/library/add?term=deep");
+		await pressButton(/^Deep Field/);
+
+		await pressButton("Series type: Standard");
+		await selectOption(/^Anime/);
+		await pressButton("Add to Library");
+		await screen.findByText("Added Deep Field");
+
+		expect(getRequests(fake, /series$/)[0].body.seriesType).toBe("anime");
+	});
+
 	it("remembers the last choices after a restart", async () => {
 		const { app } = await renderLibrary("radarr", "/library/add?term=win");
 		await pressButton(/^Solar Wind/);

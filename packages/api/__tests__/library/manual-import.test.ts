@@ -70,6 +70,42 @@ it("assigns a corrected track to its album's monitored edition", async () => {
 	]);
 });
 
+it("sends a corrected quality with the parsed revision", async () => {
+	const { fake, library, download, files } = await startImport(
+		libraryFakes.radarr,
+	);
+	const correctedQuality = { id: "7", name: "Bluray-1080p" };
+
+	await library.importFiles(
+		download.downloadId,
+		files.map((file) => ({ ...file, correctedQuality })),
+	);
+
+	expect(fake.state.commands[0]?.body.files).toMatchObject([
+		{
+			quality: {
+				quality: { id: 7, name: "Bluray-1080p" },
+				revision: { version: 1 },
+			},
+		},
+	]);
+});
+
+it("lists the qualities best first, by the id of the quality and not of its definition", async () => {
+	const { fake, library } = await startLibraryManager(libraryFakes.sonarr);
+	stubRoute(fake, "/qualitydefinition", [
+		{ id: 1, weight: 1, quality: { id: 0, name: "Unknown" } },
+		{ id: 2, weight: 2, quality: { id: 1, name: "SDTV" } },
+	]);
+
+	const { items } = await library.listQualities();
+
+	expect(items).toEqual([
+		{ id: "1", name: "SDTV" },
+		{ id: "0", name: "Unknown" },
+	]);
+});
+
 it("lists an unmatched file with the reason", async () => {
 	const { library, download } = await startImport(libraryFakes.sonarr);
 	download.locations = [];

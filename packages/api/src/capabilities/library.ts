@@ -10,6 +10,7 @@ import type {
 	LibraryItem,
 	LibraryItemDetail,
 	LibraryMediaType,
+	LibraryQuality,
 	LibraryQueueItem,
 	LibraryTarget,
 	List,
@@ -89,6 +90,8 @@ export interface LibraryCapability {
 		downloadId: string,
 		options?: ReadOptions,
 	): Promise<List<ImportCandidate>>;
+	/** Lists the qualities that a file can have, best first. */
+	listQualities(options?: ReadOptions): Promise<List<LibraryQuality>>;
 	/** Waits for the import. `isComplete` is false when it continues on the server after that. */
 	importFiles(
 		downloadId: string,

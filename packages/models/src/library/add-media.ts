@@ -41,12 +41,18 @@ const monitorOptionSchema = v.picklist([
 ]);
 export type MonitorOption = v.InferOutput<typeof monitorOptionSchema>;
 
+export const seriesTypes = ["standard", "daily", "anime"] as const;
+/** How releases number a series' episodes: by season, by air date or absolutely. */
+export type SeriesType = (typeof seriesTypes)[number];
+
 export interface AddMediaOptions {
 	qualityProfiles: LibraryProfile[];
 	rootFolders: LibraryRootFolder[];
 	/** Only a music library has these. */
 	metadataProfiles?: LibraryProfile[];
 	monitorOptions: MonitorOption[];
+	/** Only a series library has these. */
+	seriesTypes?: readonly SeriesType[];
 }
 
 export const addMediaChoicesSchema = v.object({
@@ -54,6 +60,7 @@ export const addMediaChoicesSchema = v.object({
 	rootFolderPath: v.string(),
 	metadataProfileId: v.optional(v.string()),
 	monitorOption: monitorOptionSchema,
+	seriesType: v.optional(v.picklist(seriesTypes)),
 	shouldSearch: v.boolean(),
 });
 export type AddMediaChoices = v.InferOutput<typeof addMediaChoicesSchema>;
@@ -68,6 +75,7 @@ export function resolveAddMediaChoices(
 		rootFolders,
 		metadataProfiles = [],
 		monitorOptions,
+		seriesTypes: offeredSeriesTypes,
 	}: AddMediaOptions,
 	preferredChoices: Partial<AddMediaChoices>,
 ): AddMediaChoices | undefined {
@@ -95,6 +103,8 @@ export function resolveAddMediaChoices(
 		rootFolderPath: rootFolder.path,
 		metadataProfileId: metadataProfile?.id,
 		monitorOption,
+		// The type belongs to one series, so the previous choice is not a default.
+		seriesType: offeredSeriesTypes?.[0],
 		shouldSearch: preferredChoices.shouldSearch ?? true,
 	};
 }

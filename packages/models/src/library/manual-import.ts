@@ -8,6 +8,11 @@ export interface ImportMatch {
 	albumReleaseId?: string;
 }
 
+export interface LibraryQuality {
+	id: string;
+	name: string;
+}
+
 /** A downloaded file that can be imported by hand. */
 export interface ImportCandidate {
 	/** The file's path on the server. */
@@ -15,6 +20,8 @@ export interface ImportCandidate {
 	name: string;
 	sizeBytes?: number;
 	quality?: string;
+	/** The user's choice, which the import sends instead of the parsed quality. */
+	correctedQuality?: LibraryQuality;
 	rejections: string[];
 	match?: ImportMatch;
 	/** What the manager parsed from the file. The import sends it back unchanged. */
@@ -27,8 +34,9 @@ type SelectableImportCandidate = ImportCandidate & { isSelected: boolean };
 
 /** The user's change to one candidate. */
 export interface ImportEdit {
-	isSelected: boolean;
+	isSelected?: boolean;
 	match?: ImportMatch;
+	correctedQuality?: LibraryQuality;
 }
 
 /** Without an edit, a matched file is selected, unless it is a rejected one among several, such as a sample. */
@@ -48,6 +56,13 @@ export function applyImportEdits(
 			...edit,
 		};
 	});
+}
+
+export function getImportQualityName({
+	correctedQuality,
+	quality,
+}: ImportCandidate): string | undefined {
+	return correctedQuality?.name ?? quality;
 }
 
 export function getSelectedImportFiles(

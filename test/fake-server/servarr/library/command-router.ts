@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import { Router } from "express";
 import type { FakeDialect } from "./dialect";
 import { importDownload, toReportedDownloadId } from "./downloads";
@@ -103,6 +104,16 @@ export function createCommandRouter(
 		} else {
 			sendError(response, 404, "NotFound");
 		}
+	});
+	router.get("/qualitydefinition", (_request, response) => {
+		response.json(
+			sortBy(dialect.qualities, ["bytesPerEntry"]).map(({ name }, index) => ({
+				id: index + 1,
+				quality: toQualityModel(name).quality,
+				title: name,
+				weight: index + 1,
+			})),
+		);
 	});
 	router.get("/manualimport", ({ query }, response) => {
 		const download = findDownload(state, query.downloadId);

@@ -1,5 +1,6 @@
 import { sumBy } from "es-toolkit";
 import type { Response } from "express";
+import { pickInteger } from "../../random";
 import {
 	type FakeEntry,
 	type FakeFile,
@@ -17,7 +18,7 @@ export function toTimestamp(epochMs: number): string {
 
 export function toQualityModel(name: string) {
 	return {
-		quality: { id: name.length, name },
+		quality: { id: pickInteger(name, 1, 100_000), name },
 		revision: { version: 1, real: 0, isRepack: false },
 	};
 }

@@ -90,6 +90,18 @@ function AddMediaForm({
 				label={t("library.monitor")}
 				options={monitorOptions}
 			/>
+			{options.seriesTypes && (
+				<SelectField
+					control={control}
+					name="seriesType"
+					label={t("library.add.seriesType")}
+					options={options.seriesTypes.map((value) => ({
+						value,
+						label: t(`library.add.seriesTypes.${value}.label`),
+						description: t(`library.add.seriesTypes.${value}.description`),
+					}))}
+				/>
+			)}
 			<SwitchField
 				control={control}
 				name="shouldSearch"

@@ -3,6 +3,7 @@ import type {
 	ImportCandidate,
 	LibraryDisk,
 	LibraryHistoryEvent,
+	LibraryQuality,
 	LibraryQueueItem,
 	List,
 	MissingEntry,
@@ -57,6 +58,19 @@ export function getImportCandidatesResource(
 		refresh: "manual",
 		fetch: ({ getCapability, signal }) =>
 			getCapability("library").listImportCandidates(downloadId, { signal }),
+	};
+}
+
+export function getQualitiesResource(
+	connectionId: string,
+): Resource<List<LibraryQuality>> {
+	return {
+		connectionId,
+		key: ["library", "qualities"],
+		refresh: "slow",
+		hasSnapshot: true,
+		fetch: ({ getCapability, signal }) =>
+			getCapability("library").listQualities({ signal }),
 	};
 }
 

@@ -1,4 +1,4 @@
-import type { LibraryTarget } from "@palmrack/models";
+import { type LibraryTarget, seriesTypes } from "@palmrack/models";
 import * as v from "valibot";
 import { encodeComponent, encodeJson } from "../../http/encoding";
 import type { LibraryDialect } from "../servarr/library/dialect";
@@ -66,6 +66,7 @@ export const sonarrDialect: LibraryDialect = {
 		"lastSeason",
 		"none",
 	],
+	seriesTypes,
 	hasMetadataProfiles: false,
 	missingSearchCommand: { name: "MissingEpisodeSearch" },
 
@@ -91,11 +92,14 @@ export const sonarrDialect: LibraryDialect = {
 				: setEpisodeMonitored(api, target.entryId, isMonitored),
 	},
 
-	toAddFields: ({ tvdbId, title }, { monitorOption, shouldSearch }) => ({
+	toAddFields: (
+		{ tvdbId, title },
+		{ monitorOption, seriesType = "standard", shouldSearch },
+	) => ({
 		tvdbId,
 		title,
 		seasonFolder: true,
-		seriesType: "standard",
+		seriesType,
 		addOptions: {
 			monitor: monitorOption,
 			searchForMissingEpisodes: shouldSearch,

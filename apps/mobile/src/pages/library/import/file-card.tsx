@@ -1,4 +1,8 @@
-import type { ImportCandidate, ImportMatch } from "@palmrack/models";
+import {
+	getImportQualityName,
+	type ImportCandidate,
+	type ImportMatch,
+} from "@palmrack/models";
 import { formatBytes, joinFacts } from "@palmrack/utils";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,7 +11,7 @@ import { IconTile } from "../../../components/icon-tile";
 import { Row } from "../../../components/row";
 import { RowGroup } from "../../../components/section";
 import { getGroupTitle } from "../../../labels/library";
-import { LinkIcon, WarningIcon } from "../../../primitives/icons";
+import { LinkIcon, QualityIcon, WarningIcon } from "../../../primitives/icons";
 import { VStack } from "../../../primitives/stack";
 import { Text } from "../../../primitives/text";
 
@@ -15,6 +19,7 @@ interface FileCardProps {
 	file: ImportCandidate & { isSelected: boolean };
 	onToggle(): void;
 	onEditMatch(): void;
+	onEditQuality(): void;
 }
 
 function describeEntries({ group, entries }: ImportMatch): string {
@@ -24,7 +29,12 @@ function describeEntries({ group, entries }: ImportMatch): string {
 	);
 }
 
-export function FileCard({ file, onToggle, onEditMatch }: FileCardProps) {
+export function FileCard({
+	file,
+	onToggle,
+	onEditMatch,
+	onEditQuality,
+}: FileCardProps) {
 	const { t } = useTranslation();
 	const { name, match, sizeBytes, rejections } = file;
 	return (
@@ -34,10 +44,7 @@ export function FileCard({ file, onToggle, onEditMatch }: FileCardProps) {
 					<OptionRow
 						type="checkbox"
 						label={name}
-						description={joinFacts(
-							file.quality,
-							sizeBytes && formatBytes(sizeBytes),
-						)}
+						description={sizeBytes ? formatBytes(sizeBytes) : undefined}
 						isSelected={file.isSelected}
 						onPress={match ? onToggle : onEditMatch}
 					/>
@@ -66,6 +73,16 @@ export function FileCard({ file, onToggle, onEditMatch }: FileCardProps) {
 								? "library.import.changeMatch"
 								: "library.import.chooseMatch",
 						)}
+					</Text>
+				</Row>
+				<Row
+					title={getImportQualityName(file) ?? t("library.import.noQuality")}
+					leading={<IconTile icon={QualityIcon} />}
+					hasChevron
+					onPress={onEditQuality}
+				>
+					<Text variant="captionLabel" tone="accent">
+						{t("library.import.changeQuality")}
 					</Text>
 				</Row>
 			</RowGroup>

@@ -24,6 +24,7 @@ import { useResource } from "../../../queries/use-resource";
 import { useClosePage } from "../use-close-page";
 import { FileCard } from "./file-card";
 import { MatchSheet } from "./match-sheet";
+import { QualitySheet } from "./quality-sheet";
 
 interface ManualImportProps extends ConnectionProps {
 	downloadId: string;
@@ -83,6 +84,14 @@ export function ManualImportPage({
 				onChange={(match) => editFile(file, { match, isSelected: true })}
 			/>,
 		);
+	const openQualitySheet = (file: ImportCandidate) =>
+		openSheet(
+			<QualitySheet
+				connectionId={connection.id}
+				file={file}
+				onChange={(correctedQuality) => editFile(file, { correctedQuality })}
+			/>,
+		);
 	return (
 		<Screen
 			title={t("library.import.title")}
@@ -106,6 +115,7 @@ export function ManualImportPage({
 						file={file}
 						onToggle={() => editFile(file, { isSelected: !file.isSelected })}
 						onEditMatch={() => openMatchSheet(file)}
+						onEditQuality={() => openQualitySheet(file)}
 					/>
 				)}
 				listProps={{ ItemSeparatorComponent: undefined }}

@@ -52,6 +52,7 @@ export function createAddOperations(api: ManagerApi, dialect: LibraryDialect) {
 				rootFolders: rootFolders.items,
 				metadataProfiles: metadataProfiles?.items,
 				monitorOptions: dialect.monitorOptions,
+				seriesTypes: dialect.seriesTypes,
 			};
 		},
 		async addItem(result, choices) {

@@ -12,6 +12,7 @@ import type {
 	LookupResult,
 	MissingEntry,
 	MonitorOption,
+	SeriesType,
 } from "@palmrack/models";
 import type * as v from "valibot";
 import type { Query } from "../../../http/encoding";
@@ -46,6 +47,7 @@ export interface LibraryDialect {
 		importMatchSchema: RowSchema<ImportMatch>;
 	};
 	monitorOptions: MonitorOption[];
+	seriesTypes?: readonly SeriesType[];
 	hasMetadataProfiles: boolean;
 	missingSearchCommand: Command;
 

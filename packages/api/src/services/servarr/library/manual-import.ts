@@ -1,11 +1,13 @@
-import type { ImportCandidate } from "@palmrack/models";
-import { pick } from "es-toolkit";
+import type { ImportCandidate, LibraryQuality } from "@palmrack/models";
+import { orderBy, pick } from "es-toolkit";
 import * as v from "valibot";
 import type { LibraryCapability } from "../../../capabilities";
 import { lenient } from "../../../http/service-response";
 import { runCommand } from "./commands";
 import type { LibraryDialect } from "./dialect";
 import {
+	countSchema,
+	idSchema,
 	optionalQualityName,
 	positiveNumber,
 	toManagerDownloadId,
@@ -29,6 +31,27 @@ const candidateRowSchema = v.looseObject({
 	size: positiveNumber,
 	rejections: lenient(v.array(v.object({ reason: v.string() }))),
 });
+
+const qualityDefinitionSchema = v.object({
+	quality: v.object({ id: idSchema, name: v.string() }),
+	weight: countSchema,
+});
+
+const qualityModelSchema = lenient(v.looseObject({}));
+
+/** Keeps the parsed revision, which marks a proper or a repack. */
+function replaceQuality(
+	parsedFields: ImportCandidate["parsedFields"],
+	{ id, name }: LibraryQuality,
+) {
+	return {
+		...parsedFields,
+		quality: {
+			...v.parse(qualityModelSchema, parsedFields.quality),
+			quality: { id: Number(id), name },
+		},
+	};
+}
 
 function createCandidateSchema({ schemas }: LibraryDialect) {
 	return v.pipe(
@@ -59,14 +82,30 @@ export function createImportOperations(
 				timeoutMs: SCAN_TIMEOUT_MS,
 				...options,
 			}),
+		async listQualities(options) {
+			const { items, skippedCount } = await api.readList(
+				qualityDefinitionSchema,
+				{ path: "/qualitydefinition", ...options },
+			);
+			return {
+				items: orderBy(items, ["weight"], ["desc"]).map(
+					({ quality }) => quality,
+				),
+				skippedCount,
+			};
+		},
 		async importFiles(downloadId, candidates) {
 			const files = await Promise.all(
-				candidates.map(async ({ id, parsedFields, match }) => ({
-					...parsedFields,
-					...(await dialect.getImportFields(api, match)),
-					path: id,
-					downloadId: toManagerDownloadId(downloadId),
-				})),
+				candidates.map(
+					async ({ id, parsedFields, correctedQuality, match }) => ({
+						...(correctedQuality
+							? replaceQuality(parsedFields, correctedQuality)
+							: parsedFields),
+						...(await dialect.getImportFields(api, match)),
+						path: id,
+						downloadId: toManagerDownloadId(downloadId),
+					}),
+				),
 			);
 			return runCommand(api, {
 				name: "ManualImport",
