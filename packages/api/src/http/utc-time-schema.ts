@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
-const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
+const TIME_WITHOUT_OFFSET_PATTERN = /[T ][\d:.]+$/;
+const MIN_EPOCH_MS = Date.UTC(1000, 0);
 
 /**
  * An ISO 8601 time as epoch milliseconds, read as UTC when it has no offset.
@@ -9,7 +10,7 @@ const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 export const utcTimeSchema = v.pipe(
 	v.string(),
 	v.transform((text) =>
-		Date.parse(UTC_OFFSET_PATTERN.test(text) ? text : `${text}Z`),
+		Date.parse(TIME_WITHOUT_OFFSET_PATTERN.test(text) ? `${text}Z` : text),
 	),
-	v.gtValue(0),
+	v.gtValue(MIN_EPOCH_MS),
 );

@@ -7,13 +7,13 @@ import {
 } from "@palmrack/models";
 import * as v from "valibot";
 import { lenient } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import {
 	countSchema,
 	flagSchema,
 	idSchema,
 	optionalRemoteUrl,
 	optionalText,
-	optionalTimestamp,
 	positiveNumber,
 } from "../servarr/library/fields";
 
@@ -43,7 +43,7 @@ export const artistRowSchema = v.object({
 	sortName: optionalText,
 	foreignArtistId: optionalText,
 	monitored: flagSchema,
-	added: optionalTimestamp,
+	added: lenient(utcTimeSchema),
 	images: imagesSchema,
 	statistics: statisticsSchema,
 });
@@ -53,7 +53,7 @@ export const albumRowSchema = v.object({
 	id: idSchema,
 	title: v.fallback(v.string(), ""),
 	foreignAlbumId: optionalText,
-	releaseDate: optionalTimestamp,
+	releaseDate: lenient(utcTimeSchema),
 	monitored: flagSchema,
 	images: imagesSchema,
 	statistics: statisticsSchema,

@@ -9,11 +9,11 @@ import {
 	type ReadOptions,
 	type ServiceRequest,
 } from "../../http/service-request";
-import { parseRows, rowsSchema } from "../../http/service-response";
+import { lenient, parseRows, rowsSchema } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import { deriveGrowth, type GrowthSource } from "../media/derive-growth";
 import {
 	numberOrZero,
-	optionalIsoTime,
 	optionalText,
 	RECENTLY_ADDED_COUNT,
 	textSchema,
@@ -62,7 +62,7 @@ const librarySchema = v.object({
 	CollectionType: optionalText,
 	RefreshStatus: optionalText,
 });
-const addedRowSchema = v.object({ DateCreated: optionalIsoTime });
+const addedRowSchema = v.object({ DateCreated: lenient(utcTimeSchema) });
 const recentRowSchema = v.object({
 	...itemSchema.entries,
 	...addedRowSchema.entries,

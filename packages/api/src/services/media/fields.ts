@@ -25,8 +25,3 @@ export const optionalEpochTime = lenient(
 		v.transform((seconds) => seconds * 1000),
 	),
 );
-
-/** Converts an ISO 8601 time to epoch milliseconds. */
-export const optionalIsoTime = lenient(
-	v.pipe(v.string(), v.transform(Date.parse), v.finite()),
-);

@@ -1,9 +1,9 @@
 import * as v from "valibot";
 import { lenient, rowsSchema } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import {
 	countSchema,
 	flagSchema,
-	optionalTimestamp,
 	positiveNumber,
 } from "../servarr/library/fields";
 
@@ -20,8 +20,8 @@ export const indexerSchema = v.object({
 
 export const indexerStatusSchema = v.object({
 	indexerId: v.number(),
-	disabledTill: optionalTimestamp,
-	initialFailure: optionalTimestamp,
+	disabledTill: lenient(utcTimeSchema),
+	initialFailure: lenient(utcTimeSchema),
 });
 
 export const validationFailuresSchema = v.array(
@@ -56,5 +56,5 @@ export const releaseSchema = v.object({
 	protocol: lenient(v.string()),
 	size: positiveNumber,
 	seeders: lenient(v.number()),
-	publishDate: optionalTimestamp,
+	publishDate: lenient(utcTimeSchema),
 });

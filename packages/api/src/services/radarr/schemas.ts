@@ -7,6 +7,8 @@ import type {
 	MissingEntry,
 } from "@palmrack/models";
 import * as v from "valibot";
+import { lenient } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import {
 	toCalendarEvents,
 	toMissingEntry,
@@ -15,7 +17,6 @@ import {
 	flagSchema,
 	idSchema,
 	optionalFile,
-	optionalTimestamp,
 	positiveNumber,
 } from "../servarr/library/fields";
 import { getPosterPath } from "../servarr/library/poster";
@@ -37,9 +38,9 @@ type MovieRow = v.InferOutput<typeof movieRowSchema>;
 
 const datedMovieSchema = v.object({
 	...movieRowSchema.entries,
-	inCinemas: optionalTimestamp,
-	digitalRelease: optionalTimestamp,
-	physicalRelease: optionalTimestamp,
+	inCinemas: lenient(utcTimeSchema),
+	digitalRelease: lenient(utcTimeSchema),
+	physicalRelease: lenient(utcTimeSchema),
 });
 
 function toItem(row: MovieRow): LibraryItem {

@@ -1,7 +1,7 @@
 import type { AlertEvent, ServiceKind } from "@palmrack/models";
-import { compare, validate } from "compare-versions";
+import { matchesVersion } from "../server-version";
 
-const SONARR_IMPORT_COMPLETE_VERSION = "4.0.7";
+const SONARR_IMPORT_COMPLETE_RANGE = ">=4.0.7";
 
 /** Returns the fields of a notification resource that make `kind` post `events`. */
 export function toEventFlags(
@@ -25,8 +25,7 @@ export function toEventFlags(
 	}
 	if (
 		kind === "sonarr" &&
-		validate(version) &&
-		compare(version, SONARR_IMPORT_COMPLETE_VERSION, ">=")
+		matchesVersion({ version }, SONARR_IMPORT_COMPLETE_RANGE)
 	) {
 		// `onDownload` posts once per file, so a season pack would raise an alert for each episode.
 		return {

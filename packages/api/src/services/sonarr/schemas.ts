@@ -9,6 +9,7 @@ import type {
 import { orderBy } from "es-toolkit";
 import * as v from "valibot";
 import { lenient } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import {
 	type DatedRow,
 	toCalendarEvents,
@@ -19,7 +20,6 @@ import {
 	flagSchema,
 	idSchema,
 	optionalFile,
-	optionalTimestamp,
 	positiveNumber,
 } from "../servarr/library/fields";
 import { getPosterPath } from "../servarr/library/poster";
@@ -57,7 +57,7 @@ const episodeRowSchema = v.object({
 	episodeNumber: countSchema,
 	title: v.fallback(v.string(), ""),
 	// `airDate` is the date at the network, which can differ from the viewer's.
-	airDateUtc: optionalTimestamp,
+	airDateUtc: lenient(utcTimeSchema),
 	monitored: flagSchema,
 	hasFile: flagSchema,
 	episodeFile: optionalFile,

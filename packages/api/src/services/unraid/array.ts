@@ -2,11 +2,12 @@ import type { NasArray, NasArrayState, ParityState } from "@palmrack/models";
 import * as v from "valibot";
 import type { ReadOptions } from "../../http/service-request";
 import { lenient } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import { createByteCountSchema } from "../numeric-schema";
 import { toDiskStatus } from "./disks";
 import { sendQuery } from "./graphql";
 import { toParityStatus } from "./parity";
-import { kilobytesSchema, timestampSchema } from "./scalars";
+import { kilobytesSchema } from "./scalars";
 import type { UnraidContext } from "./versions";
 
 const PARITY_SLOT_COUNT = 2;
@@ -31,7 +32,7 @@ const arraySchema = v.object({
 				status: v.string(),
 				progress: countSchema,
 				speed: lenient(createByteCountSchema(1024 ** 2)),
-				date: lenient(timestampSchema),
+				date: lenient(utcTimeSchema),
 				duration: lenient(v.number()),
 			}),
 		),

@@ -2,9 +2,9 @@ import type { ComputeTarget } from "@palmrack/models";
 import * as v from "valibot";
 import { type ComputeOperations, LOG_LINE_LIMIT } from "../../capabilities/nas";
 import { lenient, parseRows, rowsSchema } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import { listComputeItems } from "./compute-list";
 import { sendMutation, sendQuery } from "./graphql";
-import { timestampSchema } from "./scalars";
 import type { UnraidContext } from "./versions";
 
 type ContainerCommand = "start" | "stop" | "restart" | "unpause";
@@ -19,7 +19,7 @@ const logsSchema = v.object({
 });
 const logLineSchema = v.object({
 	message: v.string(),
-	timestamp: lenient(timestampSchema),
+	timestamp: lenient(utcTimeSchema),
 });
 
 export function createComputeOperations({

@@ -2,8 +2,8 @@ import type { List, ParityCheck, ParityStatus } from "@palmrack/models";
 import * as v from "valibot";
 import type { HttpClient, ReadOptions } from "../../http/service-request";
 import { lenient, parseRows, rowsSchema } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import { hasErrorMessage, sendMutation, sendQuery } from "./graphql";
-import { timestampSchema } from "./scalars";
 import type { UnraidContext } from "./versions";
 
 const HISTORY_QUERY =
@@ -23,7 +23,7 @@ const PARITY_STATUSES: Record<string, ParityStatus> = {
 
 const historySchema = v.object({ parityHistory: rowsSchema });
 const historyRowSchema = v.object({
-	date: lenient(timestampSchema),
+	date: lenient(utcTimeSchema),
 	duration: lenient(v.number()),
 	speed: v.fallback(v.string(), ""),
 	status: lenient(v.string()),

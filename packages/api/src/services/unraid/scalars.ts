@@ -1,4 +1,3 @@
-import * as v from "valibot";
 import { createByteCountSchema } from "../numeric-schema";
 
 /** Capacities and file systems are in kB, although the schema documents every size as "KB". */
@@ -6,9 +5,3 @@ export const kilobytesSchema = createByteCountSchema(1000);
 
 /** The size of a device is in KiB. */
 export const kibibytesSchema = createByteCountSchema(1024);
-
-export const timestampSchema = v.pipe(
-	v.string(),
-	v.transform(Date.parse),
-	v.finite(),
-);

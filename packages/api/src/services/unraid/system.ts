@@ -2,9 +2,9 @@ import type { NasHost, NasVitals } from "@palmrack/models";
 import * as v from "valibot";
 import type { ReadOptions } from "../../http/service-request";
 import { lenient } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import { numericSchema } from "../numeric-schema";
 import { sendQuery } from "./graphql";
-import { timestampSchema } from "./scalars";
 import type { UnraidContext } from "./versions";
 
 const HOST_QUERY = "query Host { info { os { hostname uptime } } }";
@@ -16,7 +16,7 @@ const hostSchema = v.object({
 	info: v.object({
 		os: v.object({
 			hostname: lenient(v.string()),
-			uptime: lenient(timestampSchema),
+			uptime: lenient(utcTimeSchema),
 		}),
 	}),
 });

@@ -1,9 +1,10 @@
-import { satisfies, validate } from "compare-versions";
+import { validate } from "compare-versions";
 import * as v from "valibot";
 import type { HttpClient } from "../../http/service-request";
 import { lenient } from "../../http/service-response";
 import type { ServiceContext, ServiceStatus } from "../../service-definition";
 import { hasErrorReason, ServiceError } from "../../service-error";
+import { matchesVersion } from "../server-version";
 import { sendQuery } from "./graphql";
 
 /** Assumed for a server that does not report its API version. */
@@ -76,7 +77,10 @@ export function createUnraidContext(context: ServiceContext): UnraidContext {
 			const { apiVersion } = await readVersions(context.http);
 			cache = { status, apiVersion };
 		}
-		return satisfies(cache.apiVersion, VERSION_RANGE_BY_FEATURE[feature]);
+		return matchesVersion(
+			{ version: cache.apiVersion },
+			VERSION_RANGE_BY_FEATURE[feature],
+		);
 	}
 
 	return {

@@ -2,8 +2,8 @@ import type { List, NasWarning } from "@palmrack/models";
 import * as v from "valibot";
 import type { HttpClient, ReadOptions } from "../../http/service-request";
 import { lenient, parseRows, rowsSchema } from "../../http/service-response";
+import { utcTimeSchema } from "../../http/utc-time-schema";
 import { sendMutation, sendQuery } from "./graphql";
-import { timestampSchema } from "./scalars";
 
 // One list for each importance, so that recent notices cannot displace an older alert.
 const WARNINGS_QUERY = `query Warnings {
@@ -40,7 +40,7 @@ const notificationSchema = v.object({
 	subject: textSchema,
 	description: textSchema,
 	importance: textSchema,
-	timestamp: lenient(timestampSchema),
+	timestamp: lenient(utcTimeSchema),
 });
 
 export async function listWarnings(

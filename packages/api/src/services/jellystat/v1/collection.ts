@@ -8,11 +8,11 @@ import {
 	LIBRARY_TIMEOUT_MS,
 	type ReadOptions,
 } from "../../../http/service-request";
-import { parseRows, rowsSchema } from "../../../http/service-response";
+import { lenient, parseRows, rowsSchema } from "../../../http/service-response";
+import { utcTimeSchema } from "../../../http/utc-time-schema";
 import { deriveGrowth, type GrowthSource } from "../../media/derive-growth";
 import {
 	numberOrZero,
-	optionalIsoTime,
 	optionalNumber,
 	optionalText,
 	textSchema,
@@ -31,7 +31,7 @@ const sizesSchema = v.array(
 );
 const itemPageSchema = v.object({
 	pages: numberOrZero,
-	results: v.array(v.object({ DateCreated: optionalIsoTime })),
+	results: v.array(v.object({ DateCreated: lenient(utcTimeSchema) })),
 });
 
 function toLibrary(

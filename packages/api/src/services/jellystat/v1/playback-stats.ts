@@ -7,10 +7,10 @@ import * as v from "valibot";
 import type { PlaybackStatsCapability } from "../../../capabilities";
 import { appendQuery, encodeJson } from "../../../http/encoding";
 import type { HttpClient, ReadOptions } from "../../../http/service-request";
-import { parseRows, rowsSchema } from "../../../http/service-response";
+import { lenient, parseRows, rowsSchema } from "../../../http/service-response";
+import { utcTimeSchema } from "../../../http/utc-time-schema";
 import {
 	numberOrZero,
-	optionalIsoTime,
 	optionalNumber,
 	optionalText,
 	POSTER_SIZE,
@@ -38,7 +38,7 @@ const historyRowSchema = v.object({
 	UserName: optionalText,
 	DeviceName: optionalText,
 	PlayMethod: optionalPlayMethod,
-	ActivityDateInserted: optionalIsoTime,
+	ActivityDateInserted: lenient(utcTimeSchema),
 	PlaybackDuration: optionalNumber,
 });
 

@@ -6,10 +6,10 @@ import { subDays } from "date-fns/subDays";
 import * as v from "valibot";
 import type { PlaybackStatsCapability } from "../../../capabilities";
 import type { HttpClient } from "../../../http/service-request";
-import { parseRows } from "../../../http/service-response";
+import { lenient, parseRows } from "../../../http/service-response";
+import { utcTimeSchema } from "../../../http/utc-time-schema";
 import {
 	numberOrZero,
-	optionalIsoTime,
 	optionalNumber,
 	optionalText,
 	textSchema,
@@ -38,7 +38,7 @@ const historyRowSchema = v.object({
 	userName: optionalText,
 	device: optionalText,
 	playMethod: optionalPlayMethod,
-	dateCreated: optionalIsoTime,
+	dateCreated: lenient(utcTimeSchema),
 	duration: optionalNumber,
 });
 const titleRowSchema = v.object({

@@ -8,13 +8,13 @@ import {
 import * as v from "valibot";
 import type { LibraryCapability } from "../../../capabilities";
 import { lenient } from "../../../http/service-response";
+import { utcTimeSchema } from "../../../http/utc-time-schema";
 import type { LibraryDialect } from "./dialect";
 import {
 	idSchema,
 	optionalDownloadId,
 	optionalQualityName,
 	optionalText,
-	optionalTimestamp,
 } from "./fields";
 import type { ManagerApi } from "./manager-api";
 
@@ -46,7 +46,7 @@ const historyRowSchema = v.looseObject({
 	sourceTitle: v.fallback(v.string(), ""),
 	downloadId: optionalDownloadId,
 	quality: optionalQualityName,
-	date: optionalTimestamp,
+	date: lenient(utcTimeSchema),
 	// The rest of `data` includes the download link, which contains an API key.
 	data: lenient(v.object({ message: optionalText })),
 });

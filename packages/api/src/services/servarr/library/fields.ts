@@ -12,14 +12,6 @@ export const countSchema = v.fallback(v.number(), 0);
 export const flagSchema = v.fallback(v.boolean(), false);
 export const textListSchema = v.fallback(v.array(v.string()), () => []);
 
-/** .NET sends an unset time as the year 0001. */
-const MIN_TIMESTAMP = Date.UTC(1000, 0);
-
-/** Converts to epoch milliseconds. Unlike `utcTimeSchema`, it accepts a release before 1970. */
-export const optionalTimestamp = lenient(
-	v.pipe(v.string(), v.transform(Date.parse), v.gtValue(MIN_TIMESTAMP)),
-);
-
 /** Lidarr can report a disk path as a remote image, which would be taken for a path on the service. */
 export const optionalRemoteUrl = lenient(
 	v.pipe(v.string(), v.regex(/^https?:\/\//)),

@@ -6,6 +6,7 @@ import type {
 import { clamp, compact, uniq } from "es-toolkit";
 import * as v from "valibot";
 import { lenient } from "../../../http/service-response";
+import { utcTimeSchema } from "../../../http/utc-time-schema";
 import { toDownloadProtocol } from "../definition";
 import type { RowSchema } from "./dialect";
 import {
@@ -14,7 +15,6 @@ import {
 	optionalNumber,
 	optionalQualityName,
 	optionalText,
-	optionalTimestamp,
 	positiveNumber,
 	textListSchema,
 } from "./fields";
@@ -57,7 +57,7 @@ const queueRowSchema = v.looseObject({
 	quality: optionalQualityName,
 	protocol: optionalText,
 	downloadClient: optionalText,
-	added: optionalTimestamp,
+	added: lenient(utcTimeSchema),
 });
 type QueueRow = v.InferOutput<typeof queueRowSchema>;
 

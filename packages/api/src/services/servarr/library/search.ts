@@ -2,6 +2,8 @@ import type { Release } from "@palmrack/models";
 import * as v from "valibot";
 import type { LibraryCapability } from "../../../capabilities";
 import { RELEASE_SEARCH_TIMEOUT_MS } from "../../../http/service-request";
+import { lenient } from "../../../http/service-response";
+import { utcTimeSchema } from "../../../http/utc-time-schema";
 import { ServiceError } from "../../../service-error";
 import { toDownloadProtocol } from "../definition";
 import { createReleaseGrabber } from "../release-grabber";
@@ -12,7 +14,6 @@ import {
 	optionalNumber,
 	optionalQualityName,
 	optionalText,
-	optionalTimestamp,
 	positiveNumber,
 	textListSchema,
 } from "./fields";
@@ -27,7 +28,7 @@ const releaseRowSchema = v.object({
 	quality: optionalQualityName,
 	size: positiveNumber,
 	seeders: optionalNumber,
-	publishDate: optionalTimestamp,
+	publishDate: lenient(utcTimeSchema),
 	rejected: flagSchema,
 	rejections: textListSchema,
 });

@@ -1,13 +1,14 @@
 // The fields that a Sonarr series and a Radarr movie have in common.
+
 import { createLibraryKeys, type LookupResult } from "@palmrack/models";
 import * as v from "valibot";
 import { lenient } from "../../../http/service-response";
+import { utcTimeSchema } from "../../../http/utc-time-schema";
 import {
 	flagSchema,
 	idSchema,
 	optionalRemoteUrl,
 	optionalText,
-	optionalTimestamp,
 	positiveNumber,
 	textListSchema,
 } from "./fields";
@@ -21,7 +22,7 @@ export const videoRowSchema = v.object({
 	tmdbId: positiveNumber,
 	tvdbId: positiveNumber,
 	monitored: flagSchema,
-	added: optionalTimestamp,
+	added: lenient(utcTimeSchema),
 });
 
 export const videoDetailSchema = v.object({
