@@ -1,0 +1,2 @@
+/** The route modules. Only Metro implements `require.context`. */
+export const routes = require.context("./app");
