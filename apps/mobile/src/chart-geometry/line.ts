@@ -1,4 +1,3 @@
-import { scaleLinear } from "d3-scale";
 import { area, curveMonotoneX, line } from "d3-shape";
 import { createValueScale, type PlotBounds } from "./value-axis";
 
@@ -34,7 +33,12 @@ export function createTimeScale(
 	timeRange: TimeRange,
 	bounds: PlotBounds,
 ): (time: number) => number {
-	return scaleLinear(timeRange, [bounds.left, bounds.right]);
+	const [startTime, endTime] = timeRange;
+	return (time) => {
+		const fraction =
+			endTime === startTime ? 0.5 : (time - startTime) / (endTime - startTime);
+		return bounds.left + fraction * (bounds.right - bounds.left);
+	};
 }
 
 function splitAtGaps(points: TimePoint[], maxGapMs: number): TimePoint[][] {

@@ -5,7 +5,8 @@ import {
 	formatPercent,
 	formatSpeed,
 } from "@palmrack/utils";
-import { scaleLinear } from "d3-scale";
+import { ticks as computeTicks, nice } from "d3-array";
+import { clamp } from "es-toolkit";
 
 const TARGET_TICK_COUNT = 3;
 
@@ -52,10 +53,10 @@ export function computeValueAxis(values: number[], unit: ChartUnit) {
 	const divisor = isBinary
 		? 1024 ** Math.floor(Math.log2(largestValue) / 10)
 		: 1;
-	const ticks = scaleLinear([0, largestValue / divisor], [0, 1])
-		.nice(TARGET_TICK_COUNT)
-		.ticks(TARGET_TICK_COUNT)
-		.map((tick) => tick * divisor);
+	const [start, stop] = nice(0, largestValue / divisor, TARGET_TICK_COUNT);
+	const ticks = computeTicks(start, stop, TARGET_TICK_COUNT).map(
+		(tick) => tick * divisor,
+	);
 	return { ticks, maxValue: Math.max(...ticks) };
 }
 
@@ -63,5 +64,7 @@ export function createValueScale(
 	maxValue: number,
 	bounds: PlotBounds,
 ): (value: number) => number {
-	return scaleLinear([0, maxValue], [bounds.bottom, bounds.top]).clamp(true);
+	return (value) =>
+		bounds.bottom -
+		clamp(value / maxValue, 0, 1) * (bounds.bottom - bounds.top);
 }

@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, type Theme } from "expo-router";
 import {
 	configureFonts,
-	MD3DarkTheme,
-	MD3LightTheme,
 	type MD3Theme,
+	DefaultTheme as PaperDefaultTheme,
 } from "react-native-paper";
+import { applyOpacity } from "./colors";
 import type { AppTheme } from "./unistyles";
 
 export function createPaperTheme({
@@ -12,9 +12,10 @@ export function createPaperTheme({
 	colors,
 	fonts,
 }: AppTheme): MD3Theme {
-	const baseTheme = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
 	return {
-		...baseTheme,
+		// Paper's Babel plugin cannot isolate `MD3DarkTheme`, which would bundle every component.
+		...PaperDefaultTheme,
+		dark: scheme === "dark",
 		fonts: configureFonts({
 			config: {
 				fontFamily: fonts.medium,
@@ -23,7 +24,7 @@ export function createPaperTheme({
 			},
 		}),
 		colors: {
-			...baseTheme.colors,
+			...PaperDefaultTheme.colors,
 			primary: colors.accentFill,
 			onPrimary: colors.onAccent,
 			background: colors.background,
@@ -31,6 +32,7 @@ export function createPaperTheme({
 			onSurface: colors.text,
 			onSurfaceVariant: colors.secondary,
 			surfaceDisabled: colors.fill,
+			onSurfaceDisabled: applyOpacity(colors.text, 0.38),
 			outlineVariant: colors.divider,
 			error: colors.error,
 			backdrop: colors.scrim,

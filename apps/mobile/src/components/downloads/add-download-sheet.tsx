@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import {
 	type DownloadSource,
 	type FileContent,
@@ -13,6 +12,7 @@ import { useServiceClient } from "../../hooks/use-connections";
 import { useSheet, useSheetDiscardGuard } from "../../hooks/use-sheet";
 import { describeError } from "../../runtime/describe-error";
 import { ActionButton } from "../action-button";
+import { createResolver } from "../form/create-resolver";
 import { Notice } from "../notice";
 import type { ConnectionProps } from "../services/service-tab";
 import { Sheet } from "../sheet/sheet";
@@ -41,7 +41,7 @@ export function AddDownloadSheet({
 	);
 	const [errorMessage, setErrorMessage] = useState<string>();
 	const { control, handleSubmit } = useForm({
-		resolver: valibotResolver(
+		resolver: createResolver(
 			createAddDownloadSchema(protocol, file !== undefined),
 		),
 		defaultValues: {

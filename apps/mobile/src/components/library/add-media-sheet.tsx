@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import {
 	type AddMediaChoices,
 	type AddMediaOptions,
@@ -19,6 +18,7 @@ import { Text } from "../../primitives/text";
 import { getAddOptionsResource } from "../../queries/library/items";
 import { useResource } from "../../queries/use-resource";
 import { ActionButton } from "../action-button";
+import { createResolver } from "../form/create-resolver";
 import { SelectField } from "../form/select-field";
 import { SwitchField } from "../form/switch-field";
 import { Notice } from "../notice";
@@ -47,7 +47,7 @@ function AddMediaForm({
 	const { closeSheet } = useSheet();
 	const { control, handleSubmit } = useForm({
 		defaultValues,
-		resolver: valibotResolver(addMediaChoicesSchema),
+		resolver: createResolver(addMediaChoicesSchema),
 	});
 	const addAction = useAddItemAction(connectionId, result, closeSheet);
 	const rootFolderOptions = options.rootFolders.map(({ path, freeBytes }) => ({

@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import {
 	downloadProtocols,
 	emptyReleaseFilters,
@@ -12,6 +11,7 @@ import { useSheet, useSheetDiscardGuard } from "../../hooks/use-sheet";
 import { Button } from "../../primitives/button";
 import { HStack, VStack } from "../../primitives/stack";
 import { Chip } from "../controls/control-bar";
+import { createResolver } from "../form/create-resolver";
 import { Field, type FieldBinding } from "../form/field";
 import { SegmentedField } from "../form/select-field";
 import { TextField } from "../form/text-field";
@@ -83,7 +83,7 @@ export function ReleaseFilterSheet({
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	const { control, handleSubmit } = useForm({
-		resolver: valibotResolver(releaseFilterFormSchema),
+		resolver: createResolver(releaseFilterFormSchema),
 		defaultValues: toFormValues(filters),
 	});
 	useSheetDiscardGuard(useFormState({ control }).isDirty);

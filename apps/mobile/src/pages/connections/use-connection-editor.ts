@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { HostTestResult } from "@palmrack/api";
 import { usesPassword } from "@palmrack/models";
 import { readConnectionSecrets } from "@palmrack/state";
@@ -10,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useGoBackAction, useGoHomeAction } from "../../actions/navigation";
 import { useLocalAction } from "../../actions/use-local-action";
+import { createResolver } from "../../components/form/create-resolver";
 import { SuccessIcon, TestIcon } from "../../primitives/icons";
 import {
 	type ConnectionInput,
@@ -52,9 +52,11 @@ function applyTestResults(
 	};
 }
 
-function createResolver(target: EditorTarget): Resolver<ConnectionFormValues> {
+function createEditorResolver(
+	target: EditorTarget,
+): Resolver<ConnectionFormValues> {
 	return (values, context, options) =>
-		valibotResolver(createConnectionFormSchema(target, values))(
+		createResolver(createConnectionFormSchema(target, values))(
 			values,
 			context,
 			options,
@@ -98,7 +100,10 @@ export function useConnectionEditor(
 		),
 		...prefilledValues,
 	}));
-	const form = useForm({ defaultValues, resolver: createResolver(target) });
+	const form = useForm({
+		defaultValues,
+		resolver: createEditorResolver(target),
+	});
 	const liftDiscardGuard = useDiscardGuard(
 		useFormState({ control: form.control }).isDirty,
 	);

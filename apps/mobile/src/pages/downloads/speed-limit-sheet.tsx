@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { isValidSpeedLimit } from "@palmrack/models";
 import { formatSpeed } from "@palmrack/utils";
 import i18next from "i18next";
@@ -8,6 +7,7 @@ import * as v from "valibot";
 import { useSetSpeedLimitAction } from "../../actions/downloads/queue-actions";
 import { ActionButton } from "../../components/action-button";
 import { Chip } from "../../components/controls/control-bar";
+import { createResolver } from "../../components/form/create-resolver";
 import { TextField } from "../../components/form/text-field";
 import { Sheet } from "../../components/sheet/sheet";
 import { useSheet, useSheetDiscardGuard } from "../../hooks/use-sheet";
@@ -45,7 +45,7 @@ export function SpeedLimitSheet({
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	const { control, handleSubmit } = useForm({
-		resolver: valibotResolver(formSchema),
+		resolver: createResolver(formSchema),
 		defaultValues: { limit: String(limitKilobytes) },
 	});
 	const { field } = useController({ control, name: "limit" });

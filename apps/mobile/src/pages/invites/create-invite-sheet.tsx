@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { InviteOptions } from "@palmrack/models";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { useCreateInviteAction } from "../../actions/invites";
 import { ActionButton } from "../../components/action-button";
 import { EmptyState } from "../../components/empty-state";
 import { CheckboxListField } from "../../components/form/checkbox-list-field";
+import { createResolver } from "../../components/form/create-resolver";
 import { SegmentedField } from "../../components/form/select-field";
 import { TextField } from "../../components/form/text-field";
 import { ResourceView } from "../../components/resource/resource-view";
@@ -30,7 +30,7 @@ function InviteForm({
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { control, handleSubmit } = useForm({
-		resolver: valibotResolver(createInviteFormSchema(options)),
+		resolver: createResolver(createInviteFormSchema(options)),
 		defaultValues: getDefaultInviteValues(options),
 	});
 	useSheetDiscardGuard(useFormState({ control }).isDirty);

@@ -1,4 +1,3 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { MediaRequestOptions } from "@palmrack/models";
 import { joinFacts } from "@palmrack/utils";
 import { useForm, useFormState } from "react-hook-form";
@@ -7,6 +6,7 @@ import * as v from "valibot";
 import { useCreateRequestAction } from "../../actions/media-requests";
 import { ActionButton } from "../../components/action-button";
 import { CheckboxListField } from "../../components/form/checkbox-list-field";
+import { createResolver } from "../../components/form/create-resolver";
 import { SwitchField } from "../../components/form/switch-field";
 import { describeSeason } from "../../components/media-requests/request-text";
 import { ResourceView } from "../../components/resource/resource-view";
@@ -34,7 +34,7 @@ function RequestForm({
 		),
 	});
 	const { control, handleSubmit } = useForm({
-		resolver: valibotResolver(schema),
+		resolver: createResolver(schema),
 		defaultValues: {
 			is4k: false,
 			seasonNumbers: options.seasons

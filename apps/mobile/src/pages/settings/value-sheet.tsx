@@ -1,7 +1,7 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
+import { createResolver } from "../../components/form/create-resolver";
 import { TextField } from "../../components/form/text-field";
 import { Sheet } from "../../components/sheet/sheet";
 import { useSheet } from "../../hooks/use-sheet";
@@ -30,7 +30,7 @@ export function ValueSheet({
 	const { closeSheet } = useSheet();
 	const { control, handleSubmit } = useForm({
 		defaultValues: { text: initialText },
-		resolver: valibotResolver(v.object({ text: schema })),
+		resolver: createResolver(v.object({ text: schema })),
 	});
 	const saveValue = handleSubmit(({ text }) => {
 		onSave(text);

@@ -1,10 +1,10 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { isValidFileName } from "@palmrack/api/src/ssh";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import type { Action } from "../../../actions/action";
 import { ActionButton } from "../../../components/action-button";
+import { createResolver } from "../../../components/form/create-resolver";
 import { TextField } from "../../../components/form/text-field";
 import { Sheet } from "../../../components/sheet/sheet";
 import { useSheet, useSheetDiscardGuard } from "../../../hooks/use-sheet";
@@ -33,7 +33,7 @@ export function NameSheet({
 	);
 	const { control, handleSubmit } = useForm({
 		defaultValues: { name: defaultName },
-		resolver: valibotResolver(v.object({ name: nameSchema })),
+		resolver: createResolver(v.object({ name: nameSchema })),
 	});
 	useSheetDiscardGuard(useFormState({ control }).isDirty);
 	const submitForm = () =>
