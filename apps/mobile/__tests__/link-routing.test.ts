@@ -71,6 +71,7 @@ function resolveToUrl(link: string): URL {
 
 it.each([
 	["palmrack://", "/"],
+	["http://metro.test:8081", "/"],
 	["palmrack-dev:///calendar/", "/calendar"],
 	[
 		"palmrack://connections/new?primaryUrl=http://other.test",

@@ -1,6 +1,10 @@
 import { describe, expect, it } from "vitest";
 import { createLibraryKeys, type LibraryItem, sortItemsByTitle } from "../src";
-import { mergeLookupResults, searchLibraries } from "../src/library/search";
+import {
+	listNewestItems,
+	mergeLookupResults,
+	searchLibraries,
+} from "../src/library/search";
 
 function createItem(title: string): LibraryItem {
 	return {
@@ -86,5 +90,28 @@ describe("mergeLookupResults", () => {
 				{ connectionId: "hd", item: createItem("Drift") },
 			]),
 		).toMatchObject([{ connectionId: "4k" }]);
+	});
+});
+
+describe("listNewestItems", () => {
+	it("returns the latest additions of all libraries", () => {
+		const createDatedLibrary = (
+			connectionId: string,
+			addedTimes: number[],
+		) => ({
+			connectionId,
+			items: addedTimes.map((addedAt) => ({
+				...createItem(`Title ${addedAt}`),
+				addedAt,
+			})),
+		});
+		const libraries = [
+			createDatedLibrary("movies", [1, 5, 3]),
+			createDatedLibrary("series", [2, 4]),
+		];
+
+		expect(
+			listNewestItems(libraries, 2).map(({ item }) => item.addedAt),
+		).toEqual([5, 4]);
 	});
 });

@@ -83,7 +83,9 @@ export function resolveLink(url: string): string {
 		return createPath("/links/download", { uri: url });
 	}
 	const [, path = "", query] =
-		/^(?:[a-z][\w+.-]*:\/\/)?([^?#]*)(\?[^#]*)?/i.exec(url) ?? [];
+		/^(?:https?:\/\/[^/?#]*|[a-z][\w+.-]*:\/\/)?([^?#]*)(\?[^#]*)?/i.exec(
+			url,
+		) ?? [];
 	return resolveAppRoute(
 		path.split("/").filter(Boolean).join("/"),
 		new URLSearchParams(query),

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from "@palmrack/utils";
-import { sortBy, sumBy, zip } from "es-toolkit";
+import { orderBy, sortBy, sumBy, zip } from "es-toolkit";
 import type { LookupResult } from "./add-media";
 import { searchLibraryItems } from "./item-list";
 import type { LibraryItem } from "./items";
@@ -89,4 +89,25 @@ export function mergeLookupResults(
 	return zip(...resultLists)
 		.flat()
 		.filter((match) => match !== undefined);
+}
+
+/** Returns the `limit` most recently added items of all `libraries`. */
+export function listNewestItems(
+	libraries: LibrarySource<LibraryItem>[],
+	limit: number,
+): LibraryMatch[] {
+	const candidates = libraries.flatMap(({ connectionId, items }) => {
+		// A typed array sorts natively, without a comparator call for each pair.
+		const addedTimes = new Float64Array(
+			items.map(({ addedAt = 0 }) => addedAt),
+		).sort();
+		const minAddedAt = addedTimes[addedTimes.length - limit] ?? 0;
+		return items
+			.filter(({ addedAt }) => addedAt !== undefined && addedAt >= minAddedAt)
+			.map((item) => ({ connectionId, item }));
+	});
+	return orderBy(candidates, [({ item }) => item.addedAt], ["desc"]).slice(
+		0,
+		limit,
+	);
 }

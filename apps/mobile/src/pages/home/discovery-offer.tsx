@@ -49,8 +49,8 @@ export function DiscoveryOffer() {
 
 const styles = StyleSheet.create((theme) => ({
 	notice: {
-		margin: theme.spacing(1),
-		marginTop: 0,
+		marginHorizontal: theme.spacing(2),
+		marginBottom: theme.spacing(1.5),
 		paddingLeft: theme.spacing(1.5),
 		paddingVertical: theme.spacing(1),
 		borderRadius: theme.radius.control,

@@ -31,14 +31,15 @@ export function getServiceHref(
 	};
 }
 
-/** Returns `tab` of the only connection, and otherwise the Activity tab, which combines them. */
+/** Returns `tab` of the only connection, and otherwise the Activity section that combines them. */
 function getOverviewHref(
 	[connection, ...otherConnections]: Connection[],
 	tab: string,
+	sectionId: string,
 ): Href {
 	return connection && otherConnections.length === 0
 		? getServiceHref(connection.id, tab)
-		: "/activity";
+		: { pathname: "/activity/[sectionId]", params: { sectionId } };
 }
 
 export function ShortcutRedirect({
@@ -50,9 +51,17 @@ export function ShortcutRedirect({
 }) {
 	const hrefs: Record<ShortcutId, Href> = {
 		search: { pathname: "/search", params: { term } },
-		downloads: getOverviewHref(useConnectionsWith("downloads"), "queue"),
+		downloads: getOverviewHref(
+			useConnectionsWith("downloads"),
+			"queue",
+			"downloads",
+		),
 		upcoming: "/calendar",
-		requests: getOverviewHref(useConnectionsWith("mediaRequests"), "pending"),
+		requests: getOverviewHref(
+			useConnectionsWith("mediaRequests"),
+			"pending",
+			"requests",
+		),
 	};
 	return <DismissTo href={hrefs[id]} />;
 }

@@ -13,6 +13,7 @@ import { IconButton } from "../../primitives/icon-button";
 import { ClockIcon, CloseIcon, SearchIcon } from "../../primitives/icons";
 import { refreshAllConnections } from "../../queries/refresh-all";
 import { useRuntime } from "../../runtime/runtime-context";
+import { RecentlyAdded } from "./recently-added";
 import type { LibraryState } from "./use-search-results";
 
 /** What the tab shows while its field is empty. */
@@ -72,6 +73,7 @@ export function SearchStart({
 					</DividedList>
 				</Section>
 			)}
+			<RecentlyAdded libraries={libraries} />
 		</ScrollPage>
 	);
 }

@@ -15,7 +15,7 @@ const MIN_LOOKUP_LENGTH = 2;
 
 export type LibraryState = ResourceState<List<LibraryItem>>;
 
-function toSource<Item>({
+export function toSource<Item>({
 	connectionId,
 	data,
 }: ResourceState<List<Item>>): LibrarySource<Item> {

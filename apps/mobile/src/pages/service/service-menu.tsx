@@ -5,6 +5,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useOpenAlertSettingsAction } from "../../actions/alerts";
 import { useOpenWebAppAction } from "../../actions/connections";
+import { useFindServicesAction } from "../../actions/discovery";
 import {
 	useEditConnectionAction,
 	useGoHomeAction,
@@ -23,6 +24,7 @@ function ServiceMenu({ connection }: ConnectionProps) {
 			useOpenWebAppAction(connection),
 			useOpenAlertSettingsAction(connection),
 			useEditConnectionAction(connection.id),
+			useFindServicesAction(connection),
 		],
 		[useGoHomeAction()],
 	];
