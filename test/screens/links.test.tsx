@@ -97,6 +97,38 @@ it("shows the downloads of several clients together", async () => {
 	).toBeVisible();
 });
 
+it("searches again when the same link arrives after the text was changed", async () => {
+	await launchWithLink("palmrack://search?term=amber", {
+		services: await startServices("radarr"),
+	});
+	await pressButton("Clear");
+
+	await sendLink("palmrack://search?term=amber");
+
+	expect(await screen.findByDisplayValue("amber")).toBeVisible();
+});
+
+describe("an alert link", () => {
+	it("opens its target", async () => {
+		await launchWithLink(
+			"palmrack://alerts/open?connectionId=sonarr&type=queue",
+			{ services: await startServices("sonarr") },
+		);
+
+		expect(await findSelectedTab(/Queue/)).toBeVisible();
+	});
+
+	it("is refused for an SSH connection", async () => {
+		await launchWithLink("palmrack://alerts/open?connectionId=ssh&type=queue", {
+			prepare: (runtime) => addSshConnection(runtime, generateLogin()),
+		});
+
+		expect(
+			await screen.findByText("This link doesn't lead anywhere"),
+		).toBeVisible();
+	});
+});
+
 describe("a service link", () => {
 	it("opens the requested tab", async () => {
 		await launchWithLink("palmrack://services/sonarr?tab=queue", {

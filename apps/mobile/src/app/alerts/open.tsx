@@ -4,6 +4,7 @@ import * as v from "valibot";
 import { getAlertHref } from "../../actions/alerts";
 import { ConnectionGate } from "../../components/services/connection-gate";
 import { NotFoundPage } from "../../pages/shell/not-found-page";
+import { supportsAlerts } from "../../runtime/alerts/alert-events";
 
 /** The route of the links that `createAlertUrl` returns. */
 export default function OpenAlertRoute() {
@@ -16,9 +17,14 @@ export default function OpenAlertRoute() {
 	}
 	return (
 		<ConnectionGate connectionId={connectionId}>
-			{(connection) => (
-				<Redirect href={getAlertHref(connection, target.output)} />
-			)}
+			{(connection) =>
+				// A link can name any connection, and the screen of an SSH connection opens a shell.
+				supportsAlerts(connection) ? (
+					<Redirect href={getAlertHref(connection, target.output)} />
+				) : (
+					<NotFoundPage />
+				)
+			}
 		</ConnectionGate>
 	);
 }

@@ -1,5 +1,5 @@
 import { addRecentSearchAtom } from "@palmrack/state/src/search";
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useSetAtom } from "jotai";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,17 +16,20 @@ import { useResources } from "../../queries/use-resource";
 import { SearchResults } from "./search-results";
 import { SearchStart } from "./search-start";
 
+type SearchParams = { term?: string };
+
 /** Moves the `term` route parameter into the field, so that the same link also works a second time. */
 function useSearchText() {
-	const router = useRouter();
-	const { term } = useLocalSearchParams<{ term?: string }>();
+	// `router.setParams` throws while this is the first screen to mount.
+	const navigation = useNavigation<{ setParams(params: SearchParams): void }>();
+	const { term } = useLocalSearchParams<SearchParams>();
 	const [text, setText] = useState(term ?? "");
 	useEffect(() => {
 		if (term !== undefined) {
 			setText(term);
-			router.setParams({ term: undefined });
+			navigation.setParams({ term: undefined });
 		}
-	}, [term, router]);
+	}, [term, navigation]);
 	return [text, setText] as const;
 }
 
