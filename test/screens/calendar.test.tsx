@@ -1,4 +1,10 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { useToday } from "@palmrack/mobile/src/hooks/use-today";
+import {
+	act,
+	renderHook,
+	screen,
+	waitFor,
+} from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { createRadarrFake } from "../fake-server/radarr";
 import { createSonarrFake } from "../fake-server/sonarr";
@@ -78,4 +84,17 @@ it("offers Add Service without a manager", async () => {
 	expect(
 		await screen.findByRole("button", { name: "Add Service" }),
 	).toBeEnabled();
+});
+
+describe("useToday", () => {
+	afterEach(() => jest.useRealTimers());
+
+	it("returns the next day after midnight", async () => {
+		jest.useFakeTimers({ now: new Date(2026, 5, 7, 23, 59, 45) });
+		const { result } = await renderHook(useToday);
+
+		await act(() => jest.advanceTimersByTime(30_000));
+
+		expect(result.current).toBe(new Date(2026, 5, 8).getTime());
+	});
 });

@@ -186,6 +186,15 @@ it.each([
 	expect(title?.poster).toBe(expectedPoster);
 });
 
+it("takes the fake's posters from the fake itself", async () => {
+	const { fake, mediaRequests } = await startRequestManager(createOmbiFake);
+
+	const { items } = await mediaRequests.listRequests({ filter: "all" });
+
+	const origins = items.map(({ title }) => new URL(title?.poster ?? "").origin);
+	expect(new Set(origins)).toEqual(new Set([fake.url]));
+});
+
 it("drops an album cover that is a path on Lidarr", async () => {
 	const { fake, mediaRequests } = await startRequestManager(createOmbiFake);
 	getRow(fake.state, "Blue Hour").posterPath = "/MediaCover/Albums/1/cover.jpg";
