@@ -1,3 +1,6 @@
+import { REINSTALLED_HOST_NAME } from "@palmrack/dev/stand-ins/ssh";
+import { connectionsAtom } from "@palmrack/state";
+import { getHostKeyAtom } from "@palmrack/state/src/ssh";
 import { screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../support/render-app";
 import { renderSshApp } from "../support/render-ssh";
@@ -9,6 +12,7 @@ import {
 	selectOption,
 } from "../support/user-actions";
 
+const CONNECTED_MESSAGE = /^Connected .* OpenSSH/;
 const PLAIN_KEY = "-----BEGIN OPENSSH PRIVATE KEY-----";
 const ENCRYPTED_KEY = "-----BEGIN ENCRYPTED PRIVATE KEY-----";
 
@@ -25,6 +29,23 @@ async function pasteKey(keyText: string) {
 	return dependencies;
 }
 
+async function testNewHost() {
+	const app = await renderApp({ path: "/connections/new/ssh" });
+	const { login, state } = app.dependencies.sshConnector;
+	await enterText("Primary host", "nas.test");
+	await enterText("Username", login.username);
+	await enterText("Password", login.secret);
+	await pressButton("Test");
+	return { ...app, host: state };
+}
+
+async function acceptNewHost() {
+	const app = await testNewHost();
+	await answerConfirmation("Trust and Connect");
+	await screen.findByText(CONNECTED_MESSAGE);
+	return app;
+}
+
 describe("private key", () => {
 	it("passes Test when pasted", async () => {
 		await pasteKey(PLAIN_KEY);
@@ -32,7 +53,7 @@ describe("private key", () => {
 
 		await pressButton("Test");
 
-		expect(await screen.findByText(/^Connected .* OpenSSH/)).toBeVisible();
+		expect(await screen.findByText(CONNECTED_MESSAGE)).toBeVisible();
 	});
 
 	it("is read from a file", async () => {
@@ -81,17 +102,76 @@ describe("private key", () => {
 });
 
 describe("host key", () => {
-	it("keeps Test from sending the login to a new host", async () => {
-		const { dependencies } = await renderApp({ path: "/connections/new/ssh" });
-		const { login, state } = dependencies.sshConnector;
-		await enterText("Primary host", "nas.test");
-		await enterText("Username", login.username);
-		await enterText("Password", login.secret);
+	it("is shown by Test before any login", async () => {
+		const { host } = await testNewHost();
+
+		expect(await screen.findByText(host.hostKeyFingerprint)).toBeVisible();
+		expect(host.loginHostnames).toEqual([]);
+	});
+
+	it("keeps Test from sending the login when it is declined", async () => {
+		const { host } = await testNewHost();
+
+		await answerConfirmation("Cancel");
+
+		expect(await screen.findByText(/^The host answered/)).toBeVisible();
+		expect(host.loginHostnames).toEqual([]);
+	});
+
+	it("lets Test log in and show the version once it is accepted", async () => {
+		await testNewHost();
+
+		await answerConfirmation("Trust and Connect");
+
+		expect(await screen.findByText(CONNECTED_MESSAGE)).toBeVisible();
+	});
+
+	it("is stored on Save", async () => {
+		const {
+			runtime: { store },
+			host,
+		} = await acceptNewHost();
+
+		await pressButton("Save");
+
+		await waitFor(() =>
+			expect(
+				store
+					.get(connectionsAtom)
+					.map(({ id }) => store.get(getHostKeyAtom(id))?.fingerprint),
+			).toEqual([host.hostKeyFingerprint]),
+		);
+	});
+
+	it("is not stored when the connection is discarded", async () => {
+		const { dependencies } = await acceptNewHost();
+
+		await pressButton("Back");
+		await answerConfirmation("Discard");
+
+		expect(dependencies.recordStorage.getAllKeys()).not.toContainEqual(
+			expect.stringContaining("host-key"),
+		);
+	});
+
+	it("is asked about again after the address changes", async () => {
+		await acceptNewHost();
+
+		await enterText("Primary host", REINSTALLED_HOST_NAME);
+		await pressButton("Test");
+
+		expect(await screen.findByText("Trust this host?")).toBeVisible();
+	});
+
+	it("blocks Test before any login when it has changed", async () => {
+		const { host } = await renderSshApp("/connections/ssh", {
+			hostChanges: { hostKeyFingerprint: "SHA256:changed" },
+		});
 
 		await pressButton("Test");
 
-		expect(await screen.findByText(/^The host answered/)).toBeVisible();
-		expect(state.loginHostnames).toEqual([]);
+		expect(await screen.findByText(/key.* changed/)).toBeVisible();
+		expect(host.loginHostnames).toEqual([]);
 	});
 
 	it("can be replaced after the old one is forgotten", async () => {

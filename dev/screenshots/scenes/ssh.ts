@@ -115,6 +115,17 @@ export const scenes: Scene[] = [
 		},
 	},
 	{
+		name: "ssh-host-key-test",
+		path: "/connections/new/ssh",
+		async prepare(page) {
+			await page.getByLabel("Primary host").fill("nas.test");
+			await page.getByLabel("Username").fill("admin");
+			await page.getByRole("textbox", { name: "Password" }).fill("unsent");
+			await pressButton(page, "Test");
+			await page.getByText("Trust this host?").waitFor();
+		},
+	},
+	{
 		name: "ssh-host-key-changed",
 		path: "/connections/ssh",
 		async prepare(page) {

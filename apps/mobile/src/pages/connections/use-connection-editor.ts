@@ -8,6 +8,7 @@ import { type Resolver, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useGoBackAction, useGoHomeAction } from "../../actions/navigation";
+import { useConnectionTest } from "../../actions/use-connection-test";
 import { useLocalAction } from "../../actions/use-local-action";
 import { createResolver } from "../../components/form/create-resolver";
 import { SuccessIcon, TestIcon } from "../../primitives/icons";
@@ -18,7 +19,6 @@ import {
 import { discoveryOfferAtom } from "../../runtime/discovery";
 import { confirmDiscard } from "../../runtime/overlays";
 import { useRuntime } from "../../runtime/runtime-context";
-import { testConnection } from "../../runtime/test-connection";
 import {
 	type ConnectionFormValues,
 	type EditorTarget,
@@ -107,6 +107,7 @@ export function useConnectionEditor(
 	const liftDiscardGuard = useDiscardGuard(
 		useFormState({ control: form.control }).isDirty,
 	);
+	const { acceptedHostKey, runTest } = useConnectionTest();
 	const [testResults, setTestResults] = useState<HostTestResult[]>([]);
 	useEffect(
 		() =>
@@ -124,12 +125,12 @@ export function useConnectionEditor(
 	const testAction = useLocalAction({
 		label: t("editor.test"),
 		icon: TestIcon,
-		perform: (runtime) =>
+		perform: () =>
 			form.handleSubmit(async (values) => {
 				Keyboard.dismiss();
 				setTestResults([]);
 				const input = toConnectionInput(target, values);
-				const results = await testConnection(runtime, input);
+				const results = await runTest(input);
 				if (isEqual(input, toConnectionInput(target, form.getValues()))) {
 					setTestResults(results);
 				}
@@ -140,10 +141,10 @@ export function useConnectionEditor(
 		icon: SuccessIcon,
 		perform: (runtime) =>
 			form.handleSubmit(async (values) => {
-				await saveConnection(
-					runtime,
-					applyTestResults(toConnectionInput(target, values), testResults),
-				);
+				await saveConnection(runtime, {
+					...applyTestResults(toConnectionInput(target, values), testResults),
+					acceptedHostKey,
+				});
 				if (!target.stored && !isFromDiscovery) {
 					store.set(discoveryOfferAtom, target.id);
 				}
