@@ -1,10 +1,12 @@
-import { throttle } from "es-toolkit";
 import * as v from "valibot";
 import { type KeyValueStore, removeKeysWithPrefix } from "./storage";
 
 /** Increment when a stored model changes shape. Older snapshots are then fetched again. */
 const SNAPSHOT_VERSION = 1;
 const WRITE_INTERVAL_MS = 5_000;
+/** A polled queue of 2,000 torrents is then rewritten about twice a minute. */
+const REWRITE_CHARACTERS_PER_MS = 20;
+const MAX_REWRITE_DELAY_MS = 60_000;
 export const SNAPSHOT_STALE_AFTER_MS = 30 * 60_000;
 
 const snapshotSchema = v.pipe(
@@ -28,7 +30,10 @@ export function isSnapshotStale(fetchedAt: number, now: number): boolean {
 	return now - fetchedAt >= SNAPSHOT_STALE_AFTER_MS;
 }
 
-/** Keeps the last fetched model of each resource, and writes at most every 5 s. */
+/**
+ * Keeps the last fetched model of each resource. It writes at most every 5 s, and
+ * a large snapshot less often, because serializing one blocks the JavaScript thread.
+ */
 export class SnapshotStore {
 	private readonly storage: KeyValueStore;
 	private readonly pendingSnapshots = new Map<
@@ -36,11 +41,9 @@ export class SnapshotStore {
 		CachedSnapshot<unknown>
 	>();
 	private readonly listeners = new Set<() => void>();
-	private readonly scheduleFlush = throttle(
-		() => this.flush(),
-		WRITE_INTERVAL_MS,
-		{ edges: ["trailing"] },
-	);
+	/** By key, the epoch milliseconds before which only `flush` writes it again. */
+	private readonly nextWriteTimes = new Map<string, number>();
+	private writeTimer: ReturnType<typeof setTimeout> | undefined;
 
 	constructor(storage: KeyValueStore) {
 		this.storage = storage;
@@ -67,7 +70,7 @@ export class SnapshotStore {
 		snapshot: CachedSnapshot<unknown>,
 	): void {
 		this.pendingSnapshots.set(`${connectionId}/${resource}`, snapshot);
-		this.scheduleFlush();
+		this.scheduleWrite();
 		this.notifyListeners();
 	}
 
@@ -77,15 +80,9 @@ export class SnapshotStore {
 		return () => this.listeners.delete(listener);
 	}
 
+	/** Writes every pending snapshot now. */
 	flush(): void {
-		this.scheduleFlush.cancel();
-		for (const [key, snapshot] of this.pendingSnapshots) {
-			this.storage.set(
-				key,
-				JSON.stringify({ version: SNAPSHOT_VERSION, ...snapshot }),
-			);
-		}
-		this.pendingSnapshots.clear();
+		this.storeSnapshotsDueBy(Infinity);
 	}
 
 	removeConnection(connectionId: string): void {
@@ -98,6 +95,36 @@ export class SnapshotStore {
 		this.pendingSnapshots.clear();
 		this.storage.clearAll();
 		this.notifyListeners();
+	}
+
+	private scheduleWrite(): void {
+		this.writeTimer ??= setTimeout(
+			() => this.storeSnapshotsDueBy(Date.now()),
+			WRITE_INTERVAL_MS,
+		);
+	}
+
+	private storeSnapshotsDueBy(dueAt: number): void {
+		clearTimeout(this.writeTimer);
+		this.writeTimer = undefined;
+		for (const [key, snapshot] of this.pendingSnapshots) {
+			if ((this.nextWriteTimes.get(key) ?? 0) <= dueAt) {
+				this.storeSnapshot(key, snapshot);
+			} else {
+				this.scheduleWrite();
+			}
+		}
+	}
+
+	private storeSnapshot(key: string, snapshot: CachedSnapshot<unknown>): void {
+		const text = JSON.stringify({ version: SNAPSHOT_VERSION, ...snapshot });
+		this.storage.set(key, text);
+		this.pendingSnapshots.delete(key);
+		const delayMs = Math.min(
+			text.length / REWRITE_CHARACTERS_PER_MS,
+			MAX_REWRITE_DELAY_MS,
+		);
+		this.nextWriteTimes.set(key, Date.now() + delayMs);
 	}
 
 	private notifyListeners(): void {
