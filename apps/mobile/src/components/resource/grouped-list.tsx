@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { refreshVisibleResources } from "../../queries/resource";
 import type { ResourceState } from "../../queries/use-resource";
-import { useRuntime } from "../../runtime/runtime-context";
 import type { EmptyStateProps } from "../empty-state";
 import { Section, Separator } from "../section";
 import { ResourceList } from "./resource-list";
+import { usePageRefresh } from "./use-page-refresh";
 
 /** One card of rows. */
 export interface ListGroup {
@@ -71,7 +70,7 @@ export function GroupedList({
 	header,
 	empty,
 }: GroupedListProps) {
-	const runtime = useRuntime();
+	const refresh = usePageRefresh(state.connectionId);
 	const cells = groups.flatMap((group) =>
 		group.rows.map(
 			(row, rowIndex): Cell => ({
@@ -83,10 +82,7 @@ export function GroupedList({
 	);
 	return (
 		<ResourceList
-			state={{
-				...state,
-				refresh: () => refreshVisibleResources(runtime, state.connectionId),
-			}}
+			state={{ ...state, refresh }}
 			items={cells}
 			renderItem={(cell) => <GroupCell cell={cell} />}
 			getItemType={({ rowIndex }) => (rowIndex === 0 ? "firstRow" : "row")}

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
-import { refreshAllConnections } from "../../queries/refresh-all";
-import { refreshVisibleResources } from "../../queries/resource";
 import type { ResourceState } from "../../queries/use-resource";
-import { useRuntime } from "../../runtime/runtime-context";
 import { ScrollPage } from "../screen/scroll-page";
 import { ListSkeleton } from "./list-skeleton";
 import { ResourceError, ResourceNotice } from "./resource-notice";
+import { usePageRefresh } from "./use-page-refresh";
 
 interface ResourceViewProps<Data> {
 	state: ResourceState<Data>;
@@ -43,15 +41,8 @@ export function ResourcePage<Data>({
 	hasOtherServices,
 	children,
 }: ResourcePageProps<Data>) {
-	const runtime = useRuntime();
 	const hasFailed = state.data === undefined && state.error;
-	const refreshPage = () => {
-		if (hasOtherServices) {
-			// Not awaited, so another service that hangs does not hold the spinner.
-			void refreshAllConnections(runtime);
-		}
-		return refreshVisibleResources(runtime, state.connectionId);
-	};
+	const refreshPage = usePageRefresh(state.connectionId, { hasOtherServices });
 	return (
 		<ScrollPage maxWidth={maxWidth} onRefresh={refreshPage}>
 			<ResourceNotice state={state} />

@@ -1,6 +1,7 @@
 import { getFileStatus } from "@palmrack/models";
 import { formatBytes, formatDate, joinFacts } from "@palmrack/utils";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 import { useDeleteItemAction } from "../../../actions/library/items";
 import { ActionButton } from "../../../components/action-button";
 import {
@@ -13,17 +14,20 @@ import { fileStatusAppearances } from "../../../components/library/file-status";
 import { useItemManualSearchAction } from "../../../components/library/item-menu";
 import { LibraryArtwork } from "../../../components/library/library-artwork";
 import { LibraryQueueRow } from "../../../components/library/queue-row";
+import { ResourceList } from "../../../components/resource/resource-list";
 import { ResourcePage } from "../../../components/resource/resource-view";
+import { usePageRefresh } from "../../../components/resource/use-page-refresh";
 import { Row } from "../../../components/row";
 import { ArtworkBackdrop } from "../../../components/screen/backdrop";
 import { Screen } from "../../../components/screen/screen";
-import { DividedList, RowGroup, Section } from "../../../components/section";
+import { RowGroup, Section } from "../../../components/section";
 import type { ConnectionProps } from "../../../components/services/service-tab";
 import { useMediaTraits } from "../../../hooks/use-media-traits";
 import { describeFileCounts } from "../../../labels/library";
+import { VStack } from "../../../primitives/stack";
 import { getLibraryQueueResource } from "../../../queries/library/activity";
 import { getLibraryItemResource } from "../../../queries/library/items";
-import { useResource } from "../../../queries/use-resource";
+import { type ResourceState, useResource } from "../../../queries/use-resource";
 import { useClosePage } from "../use-close-page";
 import { GroupRow } from "./group-row";
 import { type ItemDetailProps, ItemSettings } from "./item-settings";
@@ -92,29 +96,21 @@ function ItemStatus({ connectionId, item }: ItemDetailProps) {
 	);
 }
 
-function ItemSections({ connectionId, item }: ItemDetailProps) {
-	const { t } = useTranslation();
-	const { mediaType } = useMediaTraits(connectionId);
-	const deleteAction = useDeleteItemAction(connectionId, item, useClosePage());
+function SummarySections({ connectionId, item }: ItemDetailProps) {
 	return (
 		<>
 			<ItemHeader connectionId={connectionId} item={item} />
 			{item.overview ? <Overview text={item.overview} /> : null}
 			<ItemStatus connectionId={connectionId} item={item} />
-			{mediaType !== "movie" && item.groups.length > 0 && (
-				<Section title={t(`library.${mediaType}.groups`)}>
-					<DividedList>
-						{item.groups.map((group) => (
-							<GroupRow
-								key={group.id}
-								connectionId={connectionId}
-								itemId={item.id}
-								group={group}
-							/>
-						))}
-					</DividedList>
-				</Section>
-			)}
+		</>
+	);
+}
+
+function DetailSections({ connectionId, item }: ItemDetailProps) {
+	const { t } = useTranslation();
+	const deleteAction = useDeleteItemAction(connectionId, item, useClosePage());
+	return (
+		<>
 			<ItemTimeline connectionId={connectionId} item={item} />
 			<Section title={t("library.details")}>
 				<ItemSettings connectionId={connectionId} item={item} />
@@ -134,11 +130,52 @@ function ItemSections({ connectionId, item }: ItemDetailProps) {
 	);
 }
 
+/** A list instead of a page, because an artist can have hundreds of albums. */
+function ItemGroupList({
+	connectionId,
+	item,
+	state,
+}: ItemDetailProps & { state: ResourceState<unknown> }) {
+	const { t } = useTranslation();
+	const { mediaType, icon } = useMediaTraits(connectionId);
+	const refresh = usePageRefresh(connectionId, { hasOtherServices: true });
+	return (
+		<ResourceList
+			state={{ ...state, refresh }}
+			items={item.groups}
+			renderItem={(group) => (
+				<GroupRow connectionId={connectionId} itemId={item.id} group={group} />
+			)}
+			header={
+				<VStack gap={3}>
+					<SummarySections connectionId={connectionId} item={item} />
+					{mediaType !== "movie" && (
+						<Section title={t(`library.${mediaType}.groups`)} />
+					)}
+				</VStack>
+			}
+			empty={{
+				icon,
+				title: t("library.noEntriesTitle"),
+				message: t("library.noEntriesMessage"),
+			}}
+			listProps={{
+				ListFooterComponent: (
+					<VStack gap={3} style={styles.footer}>
+						<DetailSections connectionId={connectionId} item={item} />
+					</VStack>
+				),
+			}}
+		/>
+	);
+}
+
 export function ItemPage({
 	connection,
 	itemId,
 }: ConnectionProps & { itemId: string }) {
 	const detail = useResource(getLibraryItemResource(connection.id, itemId));
+	const { hasGroups } = useMediaTraits(connection.id);
 	return (
 		<Screen
 			title={connection.name}
@@ -149,13 +186,30 @@ export function ItemPage({
 				/>
 			}
 		>
-			<ResourcePage
-				state={detail}
-				skeleton={<DetailHeaderSkeleton />}
-				hasOtherServices
-			>
-				{(item) => <ItemSections connectionId={connection.id} item={item} />}
-			</ResourcePage>
+			{detail.data && hasGroups ? (
+				<ItemGroupList
+					connectionId={connection.id}
+					item={detail.data}
+					state={detail}
+				/>
+			) : (
+				<ResourcePage
+					state={detail}
+					skeleton={<DetailHeaderSkeleton />}
+					hasOtherServices
+				>
+					{(item) => (
+						<>
+							<SummarySections connectionId={connection.id} item={item} />
+							<DetailSections connectionId={connection.id} item={item} />
+						</>
+					)}
+				</ResourcePage>
+			)}
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create((theme) => ({
+	footer: { paddingTop: theme.spacing(3) },
+}));
