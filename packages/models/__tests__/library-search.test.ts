@@ -47,6 +47,16 @@ describe("searchLibraries", () => {
 		});
 	});
 
+	it("matches the words of a term in any order", () => {
+		const libraries = [
+			createLibrary("movies", ["Salt and Static", "Salt Road"]),
+		];
+
+		expect(searchLibraries(libraries, "static salt", 10).matches).toMatchObject(
+			[{ item: { title: "Salt and Static" } }],
+		);
+	});
+
 	it("lists a title once for each library that holds it", () => {
 		const libraries = [
 			createLibrary("hd", ["Élan"]),

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from "@palmrack/utils";
-import { orderBy, sortBy, sumBy, zip } from "es-toolkit";
+import { orderBy, sortBy, sum, sumBy, zip } from "es-toolkit";
 import type { LookupResult } from "./add-media";
 import { searchLibraryItems } from "./item-list";
 import type { LibraryItem } from "./items";
@@ -19,33 +19,46 @@ export interface LookupMatch {
 	result: LookupResult;
 }
 
-/** 0 for the whole title, 1 for its start, 2 for the start of a later word, and 3 for any other match. */
-function getMatchRank({ searchKey }: LibraryItem, termKey: string): number {
-	const matchIndex = searchKey.indexOf(termKey);
+/**
+ * 0 for the whole title, 1 for its start, 2 for the start of a later word, and 3 for any
+ * other match. `matchIndex` is that of `termKey` in `searchKey`, or -1 if its words are apart.
+ */
+function getMatchRank(
+	searchKey: string,
+	termKey: string,
+	matchIndex: number,
+): number {
 	if (matchIndex === 0) {
 		return searchKey === termKey ? 0 : 1;
 	}
 	return searchKey[matchIndex - 1] === " " ? 2 : 3;
 }
 
-/** Returns the first `limit` items of each rank, so that a keystroke never sorts thousands of matches. */
-function rankItems(
+/** Keeps only the first `limit` matches of each rank, so that a keystroke never sorts thousands. */
+function searchLibrary(
 	{ connectionId, items }: LibrarySource<LibraryItem>,
-	term: string,
+	termKey: string,
 	limit: number,
 ) {
-	const termKey = normalizeSearchText(term);
-	const countsByRank: number[] = [];
-	const rankedMatches = [];
-	for (const item of items) {
-		const rank = getMatchRank(item, termKey);
-		const rankCount = countsByRank[rank] ?? 0;
-		if (rankCount < limit) {
+	// One word can match most of a library, so it is matched and ranked in a single pass.
+	const hasSeveralWords = /\s/.test(termKey);
+	const candidates = hasSeveralWords
+		? searchLibraryItems(items, termKey)
+		: items;
+	const countsByRank = [0, 0, 0, 0];
+	const matches = [];
+	for (const item of candidates) {
+		const matchIndex = item.searchKey.indexOf(termKey);
+		if (matchIndex >= 0 || hasSeveralWords) {
+			const rank = getMatchRank(item.searchKey, termKey, matchIndex);
+			const rankCount = countsByRank[rank] ?? 0;
 			countsByRank[rank] = rankCount + 1;
-			rankedMatches.push({ connectionId, item, rank });
+			if (rankCount < limit) {
+				matches.push({ connectionId, item, rank });
+			}
 		}
 	}
-	return rankedMatches;
+	return { matches, matchCount: sum(countsByRank) };
 }
 
 /** Returns the `limit` best matches of all `libraries`, each of which must be in title order. */
@@ -54,19 +67,17 @@ export function searchLibraries(
 	term: string,
 	limit: number,
 ): { matches: LibraryMatch[]; totalCount: number } {
-	const filteredLibraries = libraries.map(({ connectionId, items }) => ({
-		connectionId,
-		items: searchLibraryItems(items, term),
-	}));
-	const candidates = filteredLibraries.flatMap((library) =>
-		rankItems(library, term, limit),
+	const termKey = normalizeSearchText(term);
+	const results = libraries.map((library) =>
+		searchLibrary(library, termKey, limit),
+	);
+	const matches = sortBy(
+		results.flatMap((result) => result.matches),
+		["rank", ({ item }) => item.sortKey],
 	);
 	return {
-		matches: sortBy(candidates, ["rank", ({ item }) => item.sortKey]).slice(
-			0,
-			limit,
-		),
-		totalCount: sumBy(filteredLibraries, ({ items }) => items.length),
+		matches: matches.slice(0, limit),
+		totalCount: sumBy(results, ({ matchCount }) => matchCount),
 	};
 }
 
