@@ -58,3 +58,17 @@ export function groupByReleaseDay<Event extends ReleaseTime>(
 		(left, right) => left.dayStartAt - right.dayStartAt,
 	);
 }
+
+/** Flattens `days` to one list row for each event. */
+export function listCalendarRows<Event extends { id: string }>(
+	days: CalendarDay<Event>[],
+) {
+	return days.flatMap(({ dayStartAt, events }) =>
+		events.map((event, index) => ({
+			id: event.id,
+			event,
+			dayStartAt,
+			isFirstOfDay: index === 0,
+		})),
+	);
+}

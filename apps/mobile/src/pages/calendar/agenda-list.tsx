@@ -1,4 +1,4 @@
-import type { CalendarDay } from "@palmrack/models";
+import { type CalendarDay, listCalendarRows } from "@palmrack/models";
 import type { AgendaEvent } from "@palmrack/models/src/library/agenda";
 import { formatMonthDay } from "@palmrack/utils";
 import { useRouter } from "expo-router";
@@ -52,16 +52,9 @@ function AgendaPlaceholder({
 }
 
 export function AgendaList({ days, states, firstDayStartAt }: AgendaListProps) {
-	const rows = days
-		.filter(({ dayStartAt }) => dayStartAt >= firstDayStartAt)
-		.flatMap(({ dayStartAt, events }) =>
-			events.map((event, index) => ({
-				id: event.id,
-				event,
-				dayStartAt,
-				isFirstOfDay: index === 0,
-			})),
-		);
+	const rows = listCalendarRows(
+		days.filter(({ dayStartAt }) => dayStartAt >= firstDayStartAt),
+	);
 	return (
 		<CombinedList
 			scrollResetKey={firstDayStartAt}

@@ -1,4 +1,4 @@
-import { groupByReleaseDay } from "@palmrack/models";
+import { groupByReleaseDay, listCalendarRows } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
 import { useOpenAddMediaAction } from "../../actions/library/navigation";
 import {
@@ -20,15 +20,7 @@ export function UpcomingTab({ connection }: ConnectionProps) {
 	const upcoming = useResource(getUpcomingResource(connection.id));
 	const { shape } = useMediaTraits(connection.id);
 	const addAction = useOpenAddMediaAction(connection.id);
-	const rows = groupByReleaseDay(upcoming.data?.items ?? []).flatMap(
-		({ dayStartAt, events }) =>
-			events.map((event, index) => ({
-				id: event.id,
-				event,
-				dayStartAt,
-				isFirstOfDay: index === 0,
-			})),
-	);
+	const rows = listCalendarRows(groupByReleaseDay(upcoming.data?.items ?? []));
 	return (
 		<ResourceList
 			state={upcoming}
