@@ -29,7 +29,7 @@ export function forwardWebhooks(
 	setInterval(() => {
 		for (const { id } of store.get(connectionsAtom)) {
 			const webhookUrl = store.get(getSubscriptionAtom(id))?.webhook.url;
-			if (webhookUrl?.startsWith(`${inboxUrl}/`)) {
+			if (webhookUrl?.startsWith(`${inboxUrl}/v1/`)) {
 				forwardPayloads(webhookUrl).catch(console.warn);
 			}
 		}
