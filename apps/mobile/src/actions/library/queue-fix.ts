@@ -1,4 +1,5 @@
 import type { LibraryQueueItem } from "@palmrack/models";
+import { SearchIcon } from "../../primitives/icons";
 import type { Action } from "../action";
 import { useOpenManualImportAction } from "./navigation";
 import { useBlocklistQueueItemAction } from "./queue";
@@ -9,7 +10,11 @@ export function useQueueFixAction(
 	item: LibraryQueueItem,
 ): Action | undefined {
 	const importAction = useOpenManualImportAction(connectionId, item);
-	const blocklistAction = useBlocklistQueueItemAction(connectionId, item);
+	// The blocklist icon resembles Dismiss, which Needs Attention shows beside this action.
+	const blocklistAction = {
+		...useBlocklistQueueItemAction(connectionId, item),
+		icon: SearchIcon,
+	};
 	return item.state === "stalled" || item.state === "failed"
 		? blocklistAction
 		: importAction;
