@@ -4,6 +4,10 @@ import { createGestureController } from "react-native-gesture-handler/jest-utils
 
 const ROW_HEIGHT = 60;
 const FRAME_MS = 50;
+/** The list moves a row by at most one index for each gesture update. */
+const UPDATES_PER_ROW = 3;
+/** The list skips `onReorder` for a row that is released exactly at its target offset. */
+const OVERSHOOT_FACTOR = 1.04;
 
 function createLayoutEvent(y: number, height: number) {
 	return { nativeEvent: { layout: { x: 0, y, width: 390, height } } };
@@ -45,8 +49,10 @@ export async function dragRow(
 	await runFrame(() => drag.begin({ y: startY, translationY: 0 }));
 	await fireEvent(handles[fromIndex], "longPress");
 	await runFrame(() => drag.activate({ y: startY, translationY: 0 }));
-	for (const fraction of [0.33, 0.66, 1.04]) {
-		const translationY = (toIndex - fromIndex) * ROW_HEIGHT * fraction;
+	const distance = (toIndex - fromIndex) * ROW_HEIGHT * OVERSHOOT_FACTOR;
+	const updateCount = Math.abs(toIndex - fromIndex) * UPDATES_PER_ROW;
+	for (let updateIndex = 1; updateIndex <= updateCount; updateIndex++) {
+		const translationY = (distance * updateIndex) / updateCount;
 		await runFrame(() =>
 			drag.update({ y: startY + translationY, translationY }),
 		);
