@@ -1,6 +1,6 @@
 import path from "node:path";
 import type { ConfigContext, ExpoConfig } from "expo/config";
-import { createAppConfig } from "../apps/mobile/app.config.ts";
+import { createAppConfig } from "../apps/mobile/config/app.mts";
 
 export default function getConfig({ projectRoot }: ConfigContext): ExpoConfig {
 	const config = createAppConfig(path.join(projectRoot, "../apps/mobile"), {

@@ -1,8 +1,7 @@
 import { showSuccessToast } from "@palmrack/mobile/src/primitives/toast";
 import { fetchMissedAlerts } from "@palmrack/mobile/src/runtime/alerts/fetch-missed-alerts";
 import type { AppRuntime } from "@palmrack/mobile/src/runtime/app-runtime";
-import { connectionsAtom } from "@palmrack/state";
-import { getSubscriptionAtom } from "@palmrack/state/src/alerts";
+import { connectionsAtom, getSubscriptionAtom } from "@palmrack/state";
 import type { RelayStandIn } from "./stand-ins/relay";
 
 const POLL_INTERVAL_MS = 1_000;

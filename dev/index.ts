@@ -1,7 +1,7 @@
 import "./preview/text-input-state";
 import { registerApp } from "@palmrack/mobile/src/root";
 import { createRuntime } from "@palmrack/mobile/src/runtime/app-runtime";
-import { relayUrlAtom } from "@palmrack/state/src/alerts";
+import { relayUrlAtom } from "@palmrack/state";
 import { createMMKV } from "react-native-mmkv";
 import type { DevEnvironment } from "./environment";
 import { forwardWebhooks } from "./forward-webhooks";

@@ -1,6 +1,6 @@
 import type { AppRuntime } from "@palmrack/mobile/src/runtime/app-runtime";
 import type { Alert } from "@palmrack/models";
-import { recentAlertsAtom } from "@palmrack/state/src/alerts";
+import { recentAlertsAtom } from "@palmrack/state";
 
 const ALERT_SPACING_MS = 37 * 60_000;
 

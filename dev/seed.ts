@@ -1,8 +1,11 @@
 import { getServiceDefinition } from "@palmrack/api";
 import type { AppRuntime } from "@palmrack/mobile/src/runtime/app-runtime";
 import { type CustomHeader, createCredentials } from "@palmrack/models";
-import { type ConnectionDraft, saveConnectionAtom } from "@palmrack/state";
-import { trustHostKeyAtom } from "@palmrack/state/src/ssh";
+import {
+	type ConnectionDraft,
+	saveConnectionAtom,
+	trustHostKeyAtom,
+} from "@palmrack/state";
 import type { FakeLogin } from "@palmrack/test/fake-server/fake-service";
 import { DEV_LOGIN, type DevService } from "./environment";
 import { seedRecentAlerts } from "./seed-alerts";

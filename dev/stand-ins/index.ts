@@ -1,14 +1,14 @@
 import type { HttpTransport } from "@palmrack/api";
 import type { AppDependencies } from "@palmrack/mobile/src/dependencies";
+import { createShortcutQueue } from "@palmrack/mobile/src/runtime/shortcut-queue";
 import type { FakeLogin } from "@palmrack/test/fake-server/fake-service";
 import { DEV_LOGIN } from "../environment";
 import { createDeviceLock } from "./device-lock";
-import { createFileAccess } from "./file-access";
+import { createFileAccess, createIncomingFiles } from "./file-access";
 import { createImageCache } from "./image-cache";
 import { createNetworkMonitor } from "./network-monitor";
-import { createAlertStandIns } from "./seams/alerts";
-import { createLinkStandIns } from "./seams/links";
-import { createWidgetStandIns } from "./seams/widgets";
+import { createNotifier } from "./notifier";
+import { RelayStandIn } from "./relay";
 import { createSshStandIn } from "./ssh";
 import { createMemoryStorage, createSecretStore } from "./storage";
 import {
@@ -17,12 +17,15 @@ import {
 	createCrashReporter,
 	createShareSheet,
 } from "./system-services";
+import { createBackgroundScheduler, createWidgetPublisher } from "./widgets";
 
 /** Returns in-memory dependencies. Each also exposes what a test needs to drive or inspect it. */
 export function createStandIns(
 	transport: HttpTransport,
 	sshLogin: FakeLogin = DEV_LOGIN,
 ) {
+	const notifier = createNotifier();
+	const relay = new RelayStandIn(notifier.displayAlert);
 	return {
 		transport,
 		sshConnector: createSshStandIn(sshLogin),
@@ -38,9 +41,13 @@ export function createStandIns(
 		browser: createBrowser(),
 		clipboard: createClipboard(),
 		deviceLock: createDeviceLock(),
-		...createAlertStandIns(),
-		...createWidgetStandIns(),
-		...createLinkStandIns(),
+		notifier,
+		relay,
+		createPushGateway: relay.createGateway.bind(relay),
+		widgetPublisher: createWidgetPublisher(),
+		backgroundScheduler: createBackgroundScheduler(),
+		shortcuts: createShortcutQueue(),
+		...createIncomingFiles(),
 		crashReporter: createCrashReporter(),
-	} satisfies AppDependencies;
+	} satisfies AppDependencies & { relay: RelayStandIn };
 }

@@ -3,10 +3,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import * as plist from "plist";
 
-export const APP_DIRECTORY = path.join(
-	import.meta.dirname,
-	"../../apps/mobile",
-);
+const APP_DIRECTORY = path.join(import.meta.dirname, "../../apps/mobile");
 
 export function runExpo(args: string[]): void {
 	execFileSync("npx", ["expo", ...args], {

@@ -1,6 +1,5 @@
 import { REINSTALLED_HOST_NAME } from "@palmrack/dev/stand-ins/ssh";
-import { connectionsAtom } from "@palmrack/state";
-import { getHostKeyAtom } from "@palmrack/state/src/ssh";
+import { connectionsAtom, getHostKeyAtom } from "@palmrack/state";
 import { screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../support/render-app";
 import { renderSshApp } from "../support/render-ssh";

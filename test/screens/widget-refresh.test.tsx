@@ -12,8 +12,11 @@ import { widgetNames } from "@palmrack/mobile/src/widgets/widget-props";
 import { startWidgetSync } from "@palmrack/mobile/src/widgets/widget-sync";
 import { WidgetUpdater } from "@palmrack/mobile/src/widgets/widget-updater";
 import { defaultPreferences } from "@palmrack/models";
-import { findConnection, preferencesAtom } from "@palmrack/state";
-import { getHostKeyAtom } from "@palmrack/state/src/ssh";
+import {
+	findConnection,
+	getHostKeyAtom,
+	preferencesAtom,
+} from "@palmrack/state";
 import { waitFor } from "@testing-library/react-native";
 import { createNzbgetFake } from "../fake-server/nzbget";
 import { createSabnzbdFake } from "../fake-server/sabnzbd";

@@ -10,7 +10,7 @@ import {
 import { connect } from "node:net";
 import { tmpdir, userInfo } from "node:os";
 import { join } from "node:path";
-import type { SshClientOptions } from "@palmrack/api/src/ssh";
+import type { SshClientOptions } from "@palmrack/api";
 import { createSsh2Connector } from "@palmrack/api/src/ssh/ssh2/ssh2-connector";
 import { findFreePort, startProcess, waitUntil } from "./server-process";
 import { HOME_NETWORK } from "./test-client";

@@ -1,4 +1,4 @@
-import { relayUrlAtom } from "@palmrack/state/src/alerts";
+import { relayUrlAtom } from "@palmrack/state";
 import { screen } from "@testing-library/react-native";
 import { fakeFactories } from "../fake-server/registry";
 import type { NotificationState } from "../fake-server/servarr/webhook-events";

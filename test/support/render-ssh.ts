@@ -1,6 +1,6 @@
 import { addSshConnection } from "@palmrack/dev/seed";
 import type { HostState } from "@palmrack/dev/stand-ins/ssh/host-state";
-import { getHostKeyAtom } from "@palmrack/state/src/ssh";
+import { getHostKeyAtom } from "@palmrack/state";
 import { createTestDependencies, renderApp } from "./render-app";
 
 interface SshRenderOptions {

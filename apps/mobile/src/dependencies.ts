@@ -1,10 +1,19 @@
-import type { AccountUrls, HttpTransport, ImageContent } from "@palmrack/api";
-import type { SshConnector } from "@palmrack/api/src/ssh";
-import type { NetworkState, ServiceKind } from "@palmrack/models";
+import type {
+	AccountUrls,
+	HttpTransport,
+	ImageContent,
+	PushGateway,
+	SshConnector,
+} from "@palmrack/api";
+import type {
+	Alert,
+	NetworkState,
+	PushToken,
+	ServiceKind,
+} from "@palmrack/models";
 import type { DeviceStorage, KeyValueStore } from "@palmrack/state";
-import type { AlertDependencies } from "./seams/alerts";
-import type { LinkDependencies } from "./seams/links";
-import type { WidgetDependencies } from "./seams/widgets";
+import type { ShortcutSource } from "./runtime/shortcut-queue";
+import type { WidgetName, WidgetTimeline } from "./widgets/widget-props";
 
 export interface NetworkMonitor {
 	/** Reads the current state from the system, never from a cache. */
@@ -77,12 +86,35 @@ export interface CrashReporter {
 	recordError(error: Error, connectionKind?: ServiceKind): void;
 }
 
+export interface Notifier {
+	hasPermission(): Promise<boolean>;
+	/** Shows the system prompt, unless the user has already decided. */
+	requestPermission(): Promise<boolean>;
+	openSystemSettings(): Promise<void>;
+	/** Returns undefined when Android has no UnifiedPush distributor. Rejects when the push service issues no token. */
+	getPushToken(vapidPublicKey: string): Promise<PushToken | undefined>;
+	displayAlert(alert: Alert): Promise<void>;
+	/** Calls `listener` with the link of each pressed notification, including one that launched the app. Returns the unsubscribe function. */
+	subscribeToPresses(listener: (url: string) => void): () => void;
+}
+
+export interface WidgetPublisher {
+	/** The scheme of the links that open this build of the app. */
+	urlScheme: string;
+	/** Returns every name where the platform does not tell which widgets are on the home screen. */
+	listInstalledWidgets(): Promise<readonly WidgetName[]>;
+	publishTimeline(name: WidgetName, timeline: WidgetTimeline): Promise<void>;
+	/** Android calls `handler` when a widget is added or resized, and every 30 minutes. */
+	setUpdateHandler(handler: (name: WidgetName) => Promise<void>): void;
+}
+
+export interface BackgroundScheduler {
+	/** The system runs `task` at most every 15 minutes while the app is not in the foreground. */
+	schedulePeriodicTask(task: () => Promise<void>): Promise<void>;
+}
+
 /** Everything that the app needs from the device. An entry point passes it in. */
-export interface AppDependencies
-	extends DeviceStorage,
-		AlertDependencies,
-		WidgetDependencies,
-		LinkDependencies {
+export interface AppDependencies extends DeviceStorage {
 	snapshotStorage: KeyValueStore;
 	transport: HttpTransport;
 	sshConnector: SshConnector;
@@ -96,4 +128,12 @@ export interface AppDependencies
 	clipboard: Clipboard;
 	deviceLock: DeviceLock;
 	crashReporter: CrashReporter;
+	notifier: Notifier;
+	createPushGateway(relayUrl: string, relayDeviceId?: string): PushGateway;
+	/** Quick actions and Siri on iOS. Android sends its shortcuts as links. */
+	shortcuts: ShortcutSource;
+	/** Opens a file that another app passed with "Open with". */
+	openIncomingFile(uri: string): InputFile;
+	widgetPublisher: WidgetPublisher;
+	backgroundScheduler: BackgroundScheduler;
 }

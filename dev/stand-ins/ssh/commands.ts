@@ -1,4 +1,4 @@
-import type { CommandResult } from "@palmrack/api/src/ssh";
+import type { CommandResult } from "@palmrack/api";
 import type { HostState } from "./host-state";
 import { formatProcesses, formatStatLine, formatVitals } from "./proc-files";
 

@@ -1,4 +1,4 @@
-import { getParentPath } from "@palmrack/api/src/ssh";
+import { getParentPath } from "@palmrack/api";
 
 export interface FileNode {
 	/** Undefined for a directory. */

@@ -1,4 +1,4 @@
-import type { TerminalSize } from "@palmrack/api/src/ssh";
+import type { TerminalSize } from "@palmrack/api";
 import { createFileTree, type FileNode } from "./file-tree";
 
 export const HOST_NAME = "homelab";

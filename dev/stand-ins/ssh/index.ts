@@ -1,10 +1,10 @@
-import { ServiceError } from "@palmrack/api";
 import type {
 	PrivateKeyImport,
 	ShellListener,
 	SshConnector,
 	SshSession,
-} from "@palmrack/api/src/ssh";
+} from "@palmrack/api";
+import { ServiceError } from "@palmrack/api";
 import { getSecret, getUsername } from "@palmrack/models";
 import type { FakeLogin } from "@palmrack/test/fake-server/fake-service";
 import { runCommand } from "./commands";

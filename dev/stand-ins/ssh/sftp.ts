@@ -1,9 +1,9 @@
-import { ServiceError } from "@palmrack/api";
 import type {
 	FileAttributes,
 	RemoteFileHandle,
 	SftpChannel,
-} from "@palmrack/api/src/ssh";
+} from "@palmrack/api";
+import { ServiceError } from "@palmrack/api";
 import { delay } from "es-toolkit";
 import { type FileNode, listChildren } from "./file-tree";
 import { getHomePath, type HostState } from "./host-state";

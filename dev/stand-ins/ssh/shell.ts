@@ -1,4 +1,4 @@
-import type { ShellChannel, ShellListener } from "@palmrack/api/src/ssh";
+import type { ShellChannel, ShellListener } from "@palmrack/api";
 import { listChildren } from "./file-tree";
 import { getHomePath, HOST_NAME, type HostState } from "./host-state";
 

@@ -1,13 +1,17 @@
 export * from "./capabilities";
+export * from "./discover-services";
 export * from "./hosts/host-selector";
 export * from "./hosts/order-hosts";
 export * from "./hosts/service-url";
 export * from "./http/fetch-transport";
 export * from "./http/transport";
+export * from "./push/http-push-gateway";
+export * from "./push/push-gateway";
 export * from "./service-client";
 export * from "./service-definition";
 export * from "./service-error";
 export { PLEX_ACCOUNT_URLS } from "./services/plex/sign-in";
 export * from "./services/registry";
 export * from "./sign-in";
+export * from "./ssh";
 export * from "./test-host";

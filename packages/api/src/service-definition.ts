@@ -33,6 +33,8 @@ interface BaseServiceDefinition {
 	isCredentialOptional?: boolean;
 	/** True when a password has no username. */
 	isPasswordOnly?: boolean;
+	/** True when the user pastes the relay's webhook URL into the service, because the app cannot set it. */
+	hasManualWebhook?: boolean;
 	/** Matches the end of a pasted path that is not part of the base URL, such as "/api/v3". */
 	pastedPathPattern?: RegExp;
 }

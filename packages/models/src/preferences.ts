@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 export const MIN_REFRESH_SECONDS = 10;
 
-export const accentHexSchema = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i));
+const accentHexSchema = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i));
 
 export const preferencesSchema = v.object({
 	accentHex: v.optional(accentHexSchema, "#14b8a6"),

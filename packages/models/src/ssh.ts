@@ -8,7 +8,6 @@ export const sshHostKeySchema = v.object({
 	fingerprint: v.string(),
 	trustedAt: v.number(),
 });
-export type SshHostKey = v.InferOutput<typeof sshHostKeySchema>;
 
 export interface SshVitals extends NasVitals {
 	receivedBytesPerSecond: number;

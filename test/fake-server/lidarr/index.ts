@@ -3,8 +3,6 @@ import type { FakeLogin, FakeService } from "../fake-service";
 import { createLibraryFake } from "../servarr/library";
 import type { FakeDialect } from "../servarr/library/dialect";
 import {
-	addItem,
-	type FakeItem,
 	type LibraryState,
 	listLocations,
 	matchesId,
@@ -86,14 +84,6 @@ const dialect: FakeDialect = {
 		),
 	createRouter: createAlbumRouter,
 };
-
-/** Adds `artist` without files, as an approved request does. */
-export function addArtist(
-	state: LibraryState,
-	artist: CatalogArtist,
-): FakeItem {
-	return addItem(state, (id) => createArtist(artist, id));
-}
 
 export function createLidarrFake(login: FakeLogin): FakeService<LibraryState> {
 	return createLibraryFake(login, dialect, {

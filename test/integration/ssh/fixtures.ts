@@ -1,4 +1,4 @@
-import { createSshClient, type SshClient } from "@palmrack/api/src/ssh";
+import { createSshClient, type SshClient } from "@palmrack/api";
 import { test } from "vitest";
 import {
 	type OpenSshServer,

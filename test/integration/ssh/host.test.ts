@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { totalmem } from "node:os";
-import type { SshClient } from "@palmrack/api/src/ssh";
+import type { SshClient } from "@palmrack/api";
 import { assert, expect, onTestFinished } from "vitest";
 import { startProcess } from "../../support/server-process";
 import { it } from "./fixtures";

@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { userInfo } from "node:os";
 import { join } from "node:path";
-import { testSshHost } from "@palmrack/api/src/ssh";
+import { testSshHost } from "@palmrack/api";
 import { createCredentials } from "@palmrack/models";
 import { assert, describe, expect } from "vitest";
 import {

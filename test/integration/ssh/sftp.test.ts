@@ -10,7 +10,7 @@ import {
 	writeFileSync,
 } from "node:fs";
 import { join } from "node:path";
-import type { ByteSource, SshClient } from "@palmrack/api/src/ssh";
+import type { ByteSource, SshClient } from "@palmrack/api";
 import { CHUNK_SIZE_BYTES } from "@palmrack/api/src/ssh/sftp/transfer";
 import { AbortError } from "es-toolkit";
 import { assert, describe, expect } from "vitest";

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import type { RemoteTerminal, SshClient } from "@palmrack/api/src/ssh";
+import type { RemoteTerminal, SshClient } from "@palmrack/api";
 import { expect } from "vitest";
 import { it, POLL_OPTIONS } from "./fixtures";
 

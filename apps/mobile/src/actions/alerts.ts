@@ -1,6 +1,6 @@
 import { hasCapability } from "@palmrack/api";
 import type { AlertEvent, AlertTarget, Connection } from "@palmrack/models";
-import { getAlertEventsAtom } from "@palmrack/state/src/alerts";
+import { getAlertEventsAtom } from "@palmrack/state";
 import { difference, union } from "es-toolkit";
 import { type Href, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
 import type { AttentionItem } from "@palmrack/models";
-import { dismissAttentionItem } from "@palmrack/state/src/attention";
+import { dismissAttentionItem } from "@palmrack/state";
 import { useTranslation } from "react-i18next";
 import { CloseIcon, RefreshIcon } from "../primitives/icons";
 import { repeatProbe } from "../queries/connection-monitor";

@@ -1,8 +1,7 @@
 import { ServiceError } from "@palmrack/api";
 import type { CollectionLibrary, Stream } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
-import { RefreshIcon } from "../primitives/icons";
-import { StopStreamIcon } from "../primitives/icons-media";
+import { RefreshIcon, StopStreamIcon } from "../primitives/icons";
 import { showErrorToast } from "../primitives/toast";
 import {
 	getCollectionLibrariesResource,

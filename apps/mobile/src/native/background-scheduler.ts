@@ -1,6 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
-import type { BackgroundScheduler } from "../seams/widgets";
+import type { BackgroundScheduler } from "../dependencies";
 
 const TASK_NAME = "background-refresh";
 /** The shortest interval that Android permits. The default is at least 12 hours. */

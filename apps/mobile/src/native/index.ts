@@ -1,20 +1,21 @@
-import { PLEX_ACCOUNT_URLS } from "@palmrack/api";
+import { HttpPushGateway, PLEX_ACCOUNT_URLS } from "@palmrack/api";
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { createMMKV } from "react-native-mmkv";
 import type { AppDependencies } from "../dependencies";
+import { backgroundScheduler } from "./background-scheduler";
 import { browser } from "./browser";
 import { createCrashReporter } from "./crash-reporter";
 import { deviceLock } from "./device-lock";
-import { fileAccess } from "./file-access";
+import { fileAccess, openIncomingFile } from "./file-access";
 import { imageCache } from "./image-cache";
 import { createNetworkMonitor } from "./network-monitor";
-import { createAlertDependencies } from "./seams/alerts";
-import { createLinkDependencies } from "./seams/links";
-import { createWidgetDependencies } from "./seams/widgets";
+import { createNotifier } from "./notifier";
 import { secretStore } from "./secret-store";
 import { shareSheet } from "./share-sheet";
+import { createShortcuts } from "./shortcuts";
 import { sshConnector } from "./ssh";
 import { transport } from "./transport";
+import { widgetPublisher } from "./widgets/publisher";
 
 export function createNativeDependencies(): AppDependencies {
 	return {
@@ -39,9 +40,13 @@ export function createNativeDependencies(): AppDependencies {
 			},
 		},
 		deviceLock,
-		...createAlertDependencies(),
-		...createWidgetDependencies(),
-		...createLinkDependencies(),
+		notifier: createNotifier(),
+		createPushGateway: (relayUrl, relayDeviceId) =>
+			new HttpPushGateway({ relayUrl, relayDeviceId, transport }),
+		widgetPublisher,
+		backgroundScheduler,
+		shortcuts: createShortcuts(),
+		openIncomingFile,
 		crashReporter: createCrashReporter(),
 	};
 }

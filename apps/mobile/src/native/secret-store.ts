@@ -1,4 +1,5 @@
 import type { SecretStore } from "@palmrack/state";
+import { attempt } from "es-toolkit";
 import {
 	AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 	deleteItemAsync,
@@ -10,7 +11,11 @@ import {
 const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secretStore: SecretStore = {
-	get: (key) => getItem(key, options) ?? undefined,
+	get(key) {
+		// Android throws when a Keystore entry no longer decrypts. The connection then asks for its key again.
+		const [, value] = attempt(() => getItem(key, options));
+		return value ?? undefined;
+	},
 	set: (key, value) => setItem(key, value, options),
 	remove: (key) => deleteItemAsync(key, options),
 };

@@ -8,19 +8,25 @@ export { default as TorrentIcon } from "iconsax-react-nativejs/dist/esm/ArrangeV
 export {
 	default as DescendingIcon,
 	default as MoveDownIcon,
+	default as ArrowDownKeyIcon,
 } from "iconsax-react-nativejs/dist/esm/ArrowDown";
 export { default as ExpandIcon } from "iconsax-react-nativejs/dist/esm/ArrowDown2";
+export { default as ArrowLeftKeyIcon } from "iconsax-react-nativejs/dist/esm/ArrowLeft";
 export { default as BackIcon } from "iconsax-react-nativejs/dist/esm/ArrowLeft2";
+export { default as ArrowRightKeyIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight";
 export { default as ChevronIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight2";
 export {
 	default as AscendingIcon,
 	default as MoveUpIcon,
+	default as ArrowUpKeyIcon,
 } from "iconsax-react-nativejs/dist/esm/ArrowUp";
 export { default as CollapseIcon } from "iconsax-react-nativejs/dist/esm/ArrowUp2";
-export { default as MonitorIcon } from "iconsax-react-nativejs/dist/esm/Bookmark2";
 export { default as ContainerIcon } from "iconsax-react-nativejs/dist/esm/Box";
 export { default as CalendarIcon } from "iconsax-react-nativejs/dist/esm/Calendar";
-export { default as ServicesIcon } from "iconsax-react-nativejs/dist/esm/Category";
+export {
+	default as ServicesIcon,
+	default as GridIcon,
+} from "iconsax-react-nativejs/dist/esm/Category";
 export { default as ChartIcon } from "iconsax-react-nativejs/dist/esm/Chart2";
 export { default as PasteIcon } from "iconsax-react-nativejs/dist/esm/ClipboardText";
 export { default as ClockIcon } from "iconsax-react-nativejs/dist/esm/Clock";
@@ -34,7 +40,6 @@ export { default as TranscodeIcon } from "iconsax-react-nativejs/dist/esm/Conver
 export { default as CopyIcon } from "iconsax-react-nativejs/dist/esm/Copy";
 export { default as CpuIcon } from "iconsax-react-nativejs/dist/esm/Cpu";
 export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Danger";
-export { default as VirtualMachineIcon } from "iconsax-react-nativejs/dist/esm/Devices";
 export { default as RequestIcon } from "iconsax-react-nativejs/dist/esm/DirectInbox";
 export { default as FileIcon } from "iconsax-react-nativejs/dist/esm/Document";
 export { default as UsenetIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
@@ -43,40 +48,56 @@ export { default as UploadIcon } from "iconsax-react-nativejs/dist/esm/DocumentU
 export { default as DiskIcon } from "iconsax-react-nativejs/dist/esm/Driver";
 export { default as ServerIcon } from "iconsax-react-nativejs/dist/esm/Driver2";
 export { default as EditIcon } from "iconsax-react-nativejs/dist/esm/Edit2";
-export { default as GridIcon } from "iconsax-react-nativejs/dist/esm/Element3";
 export { default as OverviewIcon } from "iconsax-react-nativejs/dist/esm/Element4";
 export { default as ExternalLinkIcon } from "iconsax-react-nativejs/dist/esm/ExportSquare";
-export { default as ShowIcon } from "iconsax-react-nativejs/dist/esm/Eye";
-export { default as HideIcon } from "iconsax-react-nativejs/dist/esm/EyeSlash";
+export {
+	default as ShowIcon,
+	default as MonitoredIcon,
+} from "iconsax-react-nativejs/dist/esm/Eye";
+export {
+	default as HideIcon,
+	default as UnmonitoredIcon,
+} from "iconsax-react-nativejs/dist/esm/EyeSlash";
 export { default as FilterIcon } from "iconsax-react-nativejs/dist/esm/Filter";
 export { default as TestIcon } from "iconsax-react-nativejs/dist/esm/Flash";
 export { default as DirectoryIcon } from "iconsax-react-nativejs/dist/esm/Folder2";
 export { default as NewDirectoryIcon } from "iconsax-react-nativejs/dist/esm/FolderAdd";
-export { default as BlocklistIcon } from "iconsax-react-nativejs/dist/esm/Forbidden2";
+export {
+	default as BlocklistIcon,
+	default as ForceKillIcon,
+} from "iconsax-react-nativejs/dist/esm/Forbidden2";
 export { default as CollectionIcon } from "iconsax-react-nativejs/dist/esm/Graph";
 export { default as DragIcon } from "iconsax-react-nativejs/dist/esm/HamburgerMenu";
 export { default as HealthIcon } from "iconsax-react-nativejs/dist/esm/Health";
 export { default as HomeIcon } from "iconsax-react-nativejs/dist/esm/Home2";
 export { default as InfoIcon } from "iconsax-react-nativejs/dist/esm/InfoCircle";
-export { default as KeyIcon } from "iconsax-react-nativejs/dist/esm/Key";
+export {
+	default as FingerprintIcon,
+	default as KeyIcon,
+	default as UnlockIcon,
+} from "iconsax-react-nativejs/dist/esm/Key";
+export { default as KeyboardIcon } from "iconsax-react-nativejs/dist/esm/Keyboard";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as LockIcon } from "iconsax-react-nativejs/dist/esm/Lock";
 export { default as SignInIcon } from "iconsax-react-nativejs/dist/esm/Login";
 export { default as ResizeIcon } from "iconsax-react-nativejs/dist/esm/Maximize4";
-export { default as QualityIcon } from "iconsax-react-nativejs/dist/esm/MedalStar";
-export { default as SeriesIcon } from "iconsax-react-nativejs/dist/esm/Monitor";
+export { default as DecreaseIcon } from "iconsax-react-nativejs/dist/esm/Minus";
+export {
+	default as VirtualMachineIcon,
+	default as SeriesIcon,
+} from "iconsax-react-nativejs/dist/esm/Monitor";
 export { default as MenuIcon } from "iconsax-react-nativejs/dist/esm/More";
 export { default as MoreIcon } from "iconsax-react-nativejs/dist/esm/MoreCircle";
-export { default as MusicIcon } from "iconsax-react-nativejs/dist/esm/Musicnote";
-export { default as AlbumIcon } from "iconsax-react-nativejs/dist/esm/MusicSquare";
+export {
+	default as MusicIcon,
+	default as AlbumIcon,
+} from "iconsax-react-nativejs/dist/esm/Musicnote";
 export { default as AlertIcon } from "iconsax-react-nativejs/dist/esm/Notification";
 export { default as PauseIcon } from "iconsax-react-nativejs/dist/esm/Pause";
-export { default as UsersIcon } from "iconsax-react-nativejs/dist/esm/People";
 export { default as PlayIcon } from "iconsax-react-nativejs/dist/esm/Play";
 export { default as StreamIcon } from "iconsax-react-nativejs/dist/esm/PlayCircle";
 export { default as UserIcon } from "iconsax-react-nativejs/dist/esm/Profile";
 export { default as IndexerIcon } from "iconsax-react-nativejs/dist/esm/Radar";
-export { default as MemoryIcon } from "iconsax-react-nativejs/dist/esm/Ram";
 export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/ReceiveSquare";
 export { default as RefreshIcon } from "iconsax-react-nativejs/dist/esm/Refresh2";
 export { default as RestartIcon } from "iconsax-react-nativejs/dist/esm/RotateRight";
@@ -86,12 +107,15 @@ export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNor
 export { default as ManualSearchIcon } from "iconsax-react-nativejs/dist/esm/SearchStatus";
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting2";
 export { default as ShareIcon } from "iconsax-react-nativejs/dist/esm/Share";
+export { default as UntrustedIcon } from "iconsax-react-nativejs/dist/esm/ShieldCross";
 export { default as ShieldIcon } from "iconsax-react-nativejs/dist/esm/ShieldTick";
 export { default as ColumnIcon } from "iconsax-react-nativejs/dist/esm/SliderHorizontal";
+export { default as FontSizeIcon } from "iconsax-react-nativejs/dist/esm/Smallcaps";
 export { default as SpeedIcon } from "iconsax-react-nativejs/dist/esm/Speedometer";
+export { default as QualityIcon } from "iconsax-react-nativejs/dist/esm/Star1";
 export {
 	default as StopIcon,
-	default as UncheckedIcon,
+	default as StopStreamIcon,
 } from "iconsax-react-nativejs/dist/esm/StopCircle";
 export { default as SubtitleIcon } from "iconsax-react-nativejs/dist/esm/Subtitle";
 export { default as CategoryIcon } from "iconsax-react-nativejs/dist/esm/Tag";

@@ -1,5 +1,4 @@
-import { connectionsAtom } from "@palmrack/state";
-import { hasAlertEventsAtom } from "@palmrack/state/src/alerts";
+import { connectionsAtom, hasAlertEventsAtom } from "@palmrack/state";
 import { focusManager, useQuery } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 import { useAtomValue } from "jotai";

@@ -1,5 +1,4 @@
-import { getServiceDefinition } from "@palmrack/api";
-import { isHostKeyFailure } from "@palmrack/api/src/ssh";
+import { getServiceDefinition, isHostKeyFailure } from "@palmrack/api";
 import type { Connection } from "@palmrack/models";
 import { enabledConnectionsAtom, getHealthAtom } from "@palmrack/state";
 import { focusManager, queryOptions, useQueries } from "@tanstack/react-query";

@@ -4,11 +4,11 @@ import type {
 	DownloadQueue,
 	List,
 } from "@palmrack/models";
-import { reconcileCombinedPause } from "@palmrack/state/src/combined-pause";
 import {
 	getQueuePauseAtom,
+	reconcileCombinedPause,
 	reconcileQueuePause,
-} from "@palmrack/state/src/downloads";
+} from "@palmrack/state";
 import type { Resource } from "./resource";
 import type { PagedResource } from "./use-paged-resource";
 

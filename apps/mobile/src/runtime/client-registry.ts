@@ -1,10 +1,11 @@
 import {
 	createServiceClient,
+	createSshClient,
 	getServiceDefinition,
 	type ServiceClient,
 	ServiceError,
+	type SshClient,
 } from "@palmrack/api";
-import { createSshClient, type SshClient } from "@palmrack/api/src/ssh";
 import type {
 	Connection,
 	ConnectionHealth,

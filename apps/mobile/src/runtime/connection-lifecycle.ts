@@ -12,9 +12,9 @@ import {
 	deleteConnectionAtom,
 	findConnection,
 	saveConnectionAtom,
+	trustHostKeyAtom,
 	writeConnectionAtom,
 } from "@palmrack/state";
-import { trustHostKeyAtom } from "@palmrack/state/src/ssh";
 import { removeConnectionAlerts } from "./alerts/cleanup";
 import { unregisterDevice } from "./alerts/registration";
 import type { AppRuntime } from "./app-runtime";

@@ -1,7 +1,4 @@
-import {
-	type DiscoveredService,
-	discoverServices,
-} from "@palmrack/api/src/discover-services";
+import { type DiscoveredService, discoverServices } from "@palmrack/api";
 import type { ServiceKind } from "@palmrack/models";
 import { atom } from "jotai";
 import type { AppRuntime } from "./app-runtime";

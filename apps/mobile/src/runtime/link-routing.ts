@@ -6,7 +6,7 @@ export const INVALID_LINK_PATH = "/invalid-link";
 
 const MAX_TERM_LENGTH = 200;
 
-/** Also declared in config/links.ts and app-intents/. */
+/** Also declared in config/links.mts and app-intents/. */
 export const shortcutIds = [
 	"search",
 	"downloads",

@@ -2,9 +2,9 @@ import type { ConnectionSecrets } from "@palmrack/models";
 import {
 	type AppStore,
 	type ConnectionDraft,
+	getHostKeyAtom,
 	installationIdAtom,
 } from "@palmrack/state";
-import { getHostKeyAtom } from "@palmrack/state/src/ssh";
 import type { AppDependencies } from "../dependencies";
 
 /** Returns what a client or a Test needs to log in, over HTTP or SSH. */

@@ -1,5 +1,5 @@
+import type { SshClient } from "@palmrack/api";
 import { type Capabilities, ServiceError } from "@palmrack/api";
-import type { SshClient } from "@palmrack/api/src/ssh";
 import type { AppRuntime } from "./app-runtime";
 
 /** How a query or an action reaches its connection. */

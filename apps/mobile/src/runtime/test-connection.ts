@@ -3,8 +3,8 @@ import {
 	type HostTestResult,
 	listHosts,
 	testHost,
+	testSshHost,
 } from "@palmrack/api";
-import { testSshHost } from "@palmrack/api/src/ssh";
 import type { AppRuntime } from "./app-runtime";
 import {
 	type ConnectionInput,

@@ -1,4 +1,4 @@
-import type { TransferOptions, TransferProgress } from "@palmrack/api/src/ssh";
+import type { TransferOptions, TransferProgress } from "@palmrack/api";
 import { type AppStore, createId } from "@palmrack/state";
 import { throttle } from "es-toolkit";
 import { atom } from "jotai";

@@ -1,4 +1,4 @@
-/** Each name is also a Swift type and a Java class, which `config/widgets.ts` generates. */
+/** Each name is also a Swift type and a Java class, which `config/widgets.mts` generates. */
 export const widgetNames = [
 	"DownloadQueue",
 	"UpcomingReleases",

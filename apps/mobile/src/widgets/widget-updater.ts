@@ -3,9 +3,9 @@ import type { Connection } from "@palmrack/models";
 import {
 	connectionsAtom,
 	dashboardAtom,
+	getHostKeyAtom,
 	preferencesAtom,
 } from "@palmrack/state";
-import { getHostKeyAtom } from "@palmrack/state/src/ssh";
 import { isEqual } from "es-toolkit";
 import { getIsOfflineAtom } from "../hooks/use-connections";
 import {

@@ -1,8 +1,5 @@
 import type { AlertEvent } from "@palmrack/models";
 
-export * from "../push/http-push-gateway";
-export * from "../push/push-gateway";
-
 /** Identifies the app's own webhook among the others on a server. */
 export interface WebhookRef {
 	/**

@@ -4,32 +4,64 @@ import type {
 	HttpServiceDefinition,
 	ServiceDefinition,
 } from "../service-definition";
-import { downloadsDefinitions } from "./groups/downloads";
-import { indexersDefinitions } from "./groups/indexers";
-import { libraryDefinitions } from "./groups/library";
-import { mediaDefinitions } from "./groups/media";
-import { requestsDefinitions } from "./groups/requests";
-import { serverDefinitions } from "./groups/server";
+import { bazarrDefinition } from "./bazarr";
+import { delugeDefinition } from "./deluge";
+import { embyDefinition } from "./emby";
+import { jellyfinDefinition } from "./jellyfin";
+import { jellystatDefinition } from "./jellystat";
+import { lidarrDefinition } from "./lidarr";
+import { nzbgetDefinition } from "./nzbget";
+import { ombiDefinition } from "./ombi";
+import { plexDefinition } from "./plex";
+import { prowlarrDefinition } from "./prowlarr";
+import { qbittorrentDefinition } from "./qbittorrent";
+import { radarrDefinition } from "./radarr";
+import { rtorrentDefinition } from "./rtorrent";
+import { sabnzbdDefinition } from "./sabnzbd";
+import {
+	jellyseerrDefinition,
+	overseerrDefinition,
+	seerrDefinition,
+} from "./seerr";
+import { sonarrDefinition } from "./sonarr";
 import { sshDefinition } from "./ssh";
+import { tautulliDefinition } from "./tautulli";
+import { tdarrDefinition } from "./tdarr";
+import { transmissionDefinition } from "./transmission";
+import { unraidDefinition } from "./unraid";
+import { wizarrDefinition } from "./wizarr";
 
-export const serviceDefinitions: ServiceDefinition[] = [
-	...libraryDefinitions,
-	...requestsDefinitions,
-	...downloadsDefinitions,
-	...indexersDefinitions,
-	...serverDefinitions,
-	sshDefinition,
-	...mediaDefinitions,
-];
+const definitionsByKind: Record<ServiceKind, ServiceDefinition> = {
+	sonarr: sonarrDefinition,
+	radarr: radarrDefinition,
+	lidarr: lidarrDefinition,
+	bazarr: bazarrDefinition,
+	seerr: seerrDefinition,
+	jellyseerr: jellyseerrDefinition,
+	overseerr: overseerrDefinition,
+	ombi: ombiDefinition,
+	sabnzbd: sabnzbdDefinition,
+	nzbget: nzbgetDefinition,
+	qbittorrent: qbittorrentDefinition,
+	transmission: transmissionDefinition,
+	deluge: delugeDefinition,
+	rtorrent: rtorrentDefinition,
+	prowlarr: prowlarrDefinition,
+	unraid: unraidDefinition,
+	ssh: sshDefinition,
+	tdarr: tdarrDefinition,
+	tautulli: tautulliDefinition,
+	jellystat: jellystatDefinition,
+	plex: plexDefinition,
+	jellyfin: jellyfinDefinition,
+	emby: embyDefinition,
+	wizarr: wizarrDefinition,
+};
+
+export const serviceDefinitions = Object.values(definitionsByKind);
 
 export function getServiceDefinition(kind: ServiceKind): ServiceDefinition {
-	const definition = serviceDefinitions.find(
-		(candidate) => candidate.kind === kind,
-	);
-	if (!definition) {
-		throw new TypeError(`No service definition has kind "${kind}"`);
-	}
-	return definition;
+	return definitionsByKind[kind];
 }
 
 export function getHttpServiceDefinition(

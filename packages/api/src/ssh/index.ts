@@ -12,8 +12,5 @@ export type {
 export * from "./ssh-client";
 export type * from "./ssh-connector";
 export { encodeTextChange, type TerminalKey } from "./terminal/key-encoding";
-export type {
-	RemoteTerminal,
-	TerminalStatus,
-} from "./terminal/remote-terminal";
+export type { RemoteTerminal } from "./terminal/remote-terminal";
 export type * from "./terminal/terminal-frame";

@@ -4,7 +4,7 @@ import {
 	combinedPauseConnectionsAtom,
 	listCombinedPauseItemIds,
 	recordCombinedPause,
-} from "@palmrack/state/src/combined-pause";
+} from "@palmrack/state";
 import { compact } from "es-toolkit";
 import { t } from "i18next";
 import { useAtomValue } from "jotai";

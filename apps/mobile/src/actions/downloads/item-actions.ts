@@ -3,7 +3,7 @@ import {
 	type DownloadItem,
 	isDownloadStopped,
 } from "@palmrack/models";
-import { filterPausedItemIds } from "@palmrack/state/src/downloads";
+import { filterPausedItemIds } from "@palmrack/state";
 import { splitReleaseName } from "@palmrack/utils";
 import { partition } from "es-toolkit";
 import { useRouter } from "expo-router";

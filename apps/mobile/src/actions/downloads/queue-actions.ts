@@ -4,8 +4,7 @@ import {
 	type DownloadQueue,
 	isMagnetLink,
 } from "@palmrack/models";
-import { clearCombinedPause } from "@palmrack/state/src/combined-pause";
-import { getQueuePauseAtom } from "@palmrack/state/src/downloads";
+import { clearCombinedPause, getQueuePauseAtom } from "@palmrack/state";
 import { union } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import {

@@ -3,7 +3,7 @@ import type {
 	LibraryItem,
 	LookupResult,
 } from "@palmrack/models";
-import { getAddMediaChoicesAtom } from "@palmrack/state/src/library";
+import { getAddMediaChoicesAtom } from "@palmrack/state";
 import { useTranslation } from "react-i18next";
 import { useMediaTraits } from "../../hooks/use-media-traits";
 import { AddIcon, DeleteIcon, QualityIcon } from "../../primitives/icons";

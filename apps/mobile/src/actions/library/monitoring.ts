@@ -1,6 +1,6 @@
 import type { LibraryTarget, List } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
-import { MonitoredIcon, UnmonitoredIcon } from "../../primitives/icons-library";
+import { MonitoredIcon, UnmonitoredIcon } from "../../primitives/icons";
 import {
 	getMissingResource,
 	getUpcomingResource,

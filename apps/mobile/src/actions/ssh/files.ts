@@ -1,4 +1,4 @@
-import { getParentPath, joinRemotePath } from "@palmrack/api/src/ssh";
+import { getParentPath, joinRemotePath } from "@palmrack/api";
 import type { RemoteFile } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
 import { DeleteIcon, EditIcon, NewDirectoryIcon } from "../../primitives/icons";

@@ -1,8 +1,7 @@
 import type { Connection } from "@palmrack/models";
-import { getHostKeyAtom, trustHostKeyAtom } from "@palmrack/state/src/ssh";
+import { getHostKeyAtom, trustHostKeyAtom } from "@palmrack/state";
 import { useTranslation } from "react-i18next";
-import { RefreshIcon, ShieldIcon } from "../../primitives/icons";
-import { UntrustedIcon } from "../../primitives/icons-ssh";
+import { RefreshIcon, ShieldIcon, UntrustedIcon } from "../../primitives/icons";
 import { repeatProbe } from "../../queries/connection-monitor";
 import type { Action } from "../action";
 import { useLocalAction } from "../use-local-action";

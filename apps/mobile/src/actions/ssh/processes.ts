@@ -1,7 +1,6 @@
 import type { KillSignal, RemoteProcess } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
-import { CloseIcon } from "../../primitives/icons";
-import { ForceKillIcon } from "../../primitives/icons-ssh";
+import { CloseIcon, ForceKillIcon } from "../../primitives/icons";
 import { getProcessesResource } from "../../queries/ssh/resources";
 import type { Action } from "../action";
 import { useServiceAction } from "../use-service-action";

@@ -1,5 +1,4 @@
-import { hasErrorReason } from "@palmrack/api";
-import { joinRemotePath } from "@palmrack/api/src/ssh";
+import { hasErrorReason, joinRemotePath } from "@palmrack/api";
 import type { RemoteFile } from "@palmrack/models";
 import type { AppStore } from "@palmrack/state";
 import { AbortError } from "es-toolkit";

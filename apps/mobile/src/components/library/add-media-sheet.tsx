@@ -5,7 +5,7 @@ import {
 	type LookupResult,
 	resolveAddMediaChoices,
 } from "@palmrack/models";
-import { getAddMediaChoicesAtom } from "@palmrack/state/src/library";
+import { getAddMediaChoicesAtom } from "@palmrack/state";
 import { formatBytes, joinFacts } from "@palmrack/utils";
 import { useAtomValue } from "jotai";
 import { useForm } from "react-hook-form";

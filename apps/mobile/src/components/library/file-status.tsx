@@ -7,9 +7,9 @@ import {
 	ClockIcon,
 	ErrorIcon,
 	SuccessIcon,
+	UnmonitoredIcon,
 	WarningIcon,
 } from "../../primitives/icons";
-import { UnmonitoredIcon } from "../../primitives/icons-library";
 import { HStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import type { Tone } from "../../theme/colors";

@@ -3,10 +3,7 @@ import {
 	filterReleases,
 	sortReleases,
 } from "@palmrack/models";
-import {
-	getReleaseFiltersAtom,
-	getReleaseSortAtom,
-} from "@palmrack/state/src/releases";
+import { getReleaseFiltersAtom, getReleaseSortAtom } from "@palmrack/state";
 import { useAtom, useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";

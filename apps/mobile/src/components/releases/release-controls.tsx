@@ -3,10 +3,7 @@ import {
 	type Release,
 	releaseSortFields,
 } from "@palmrack/models";
-import {
-	getReleaseFiltersAtom,
-	getReleaseSortAtom,
-} from "@palmrack/state/src/releases";
+import { getReleaseFiltersAtom, getReleaseSortAtom } from "@palmrack/state";
 import { joinFacts } from "@palmrack/utils";
 import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";

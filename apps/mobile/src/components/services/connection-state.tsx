@@ -14,7 +14,7 @@ const stateTones = {
 	disabled: "secondary",
 } satisfies Record<string, Tone>;
 
-export function getConnectionState(
+function getConnectionState(
 	{ enabled }: Connection,
 	{ activeHost, lastError }: ConnectionHealth,
 ): keyof typeof stateTones {

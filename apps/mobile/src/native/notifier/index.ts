@@ -9,7 +9,7 @@ import { type Alert, createAlertUrl } from "@palmrack/models";
 import { escape as escapeHtml } from "es-toolkit";
 import { t } from "i18next";
 import { Linking, Platform } from "react-native";
-import type { Notifier } from "../../seams/alerts";
+import type { Notifier } from "../../dependencies";
 import { createPressEmitter } from "./press-emitter";
 
 const PUSH_TOKEN_TIMEOUT_MS = 10_000;

@@ -1,4 +1,4 @@
-import type { SshConnector } from "@palmrack/api/src/ssh";
+import type { SshConnector } from "@palmrack/api";
 
 /** Keeps ssh2, OpenSSL and the Node polyfills from being evaluated at start-up. */
 async function loadConnector(): Promise<SshConnector> {

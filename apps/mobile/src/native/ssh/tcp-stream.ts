@@ -1,4 +1,4 @@
-import type { SshAddress } from "@palmrack/api/src/ssh";
+import type { SshAddress } from "@palmrack/api";
 import TcpSockets from "react-native-tcp-socket";
 import { Duplex } from "readable-stream";
 

@@ -3,7 +3,7 @@ import {
 	registerWidgetTaskHandler,
 	requestWidgetUpdate,
 } from "react-native-android-widget";
-import type { WidgetPublisher } from "../../seams/widgets";
+import type { WidgetPublisher } from "../../dependencies";
 import { widgetNames } from "../../widgets/widget-props";
 import { renderAndroidWidget } from "./android/widget-view";
 import { urlScheme } from "./url-scheme";

@@ -1,6 +1,6 @@
 // The iOS publisher. Android resolves publisher.android.ts, because SwiftUI components cannot be imported there.
 import { createWidget } from "expo-widgets";
-import type { WidgetPublisher } from "../../seams/widgets";
+import type { WidgetPublisher } from "../../dependencies";
 import { type WidgetProps, widgetNames } from "../../widgets/widget-props";
 import { IosWidgetView } from "./ios-view";
 import { urlScheme } from "./url-scheme";

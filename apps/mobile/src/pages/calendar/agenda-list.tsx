@@ -1,5 +1,5 @@
+import type { AgendaEvent } from "@palmrack/models";
 import { type CalendarDay, listCalendarRows } from "@palmrack/models";
-import type { AgendaEvent } from "@palmrack/models/src/library/agenda";
 import { formatMonthDay } from "@palmrack/utils";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";

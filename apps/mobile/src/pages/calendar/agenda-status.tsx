@@ -1,7 +1,4 @@
-import type {
-	AgendaEvent,
-	AgendaStatus,
-} from "@palmrack/models/src/library/agenda";
+import type { AgendaEvent, AgendaStatus } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
 import { fileStatusAppearances } from "../../components/library/file-status";
 import { useConnection } from "../../hooks/use-connections";

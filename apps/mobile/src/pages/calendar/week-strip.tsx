@@ -1,5 +1,4 @@
-import type { CalendarDay } from "@palmrack/models";
-import type { AgendaEvent } from "@palmrack/models/src/library/agenda";
+import type { AgendaEvent, CalendarDay } from "@palmrack/models";
 import { formatWeekday, formatWeekdayDate } from "@palmrack/utils";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

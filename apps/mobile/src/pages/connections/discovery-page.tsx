@@ -1,5 +1,5 @@
+import type { DiscoveredService } from "@palmrack/api";
 import { getServiceDefinition } from "@palmrack/api";
-import type { DiscoveredService } from "@palmrack/api/src/discover-services";
 import type { ServiceKind } from "@palmrack/models";
 import { connectionsAtom } from "@palmrack/state";
 import { compact, partition } from "es-toolkit";

@@ -1,9 +1,10 @@
 import type { DownloadSource } from "@palmrack/api";
-import { type DownloadProtocol, isMagnetLink } from "@palmrack/models";
 import {
+	type DownloadProtocol,
 	detectFileProtocol,
 	ensureFileExtension,
-} from "@palmrack/models/src/download-file";
+	isMagnetLink,
+} from "@palmrack/models";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { readDownloadFile } from "../../actions/downloads/pick-file";

@@ -1,4 +1,4 @@
-import { listNewestItems } from "@palmrack/models/src/library/search";
+import { listNewestItems } from "@palmrack/models";
 import { useTranslation } from "react-i18next";
 import { LibraryItemTile } from "../../components/library/item-cells";
 import { Section } from "../../components/section";

@@ -1,4 +1,4 @@
-import { addRecentSearchAtom } from "@palmrack/state/src/search";
+import { addRecentSearchAtom } from "@palmrack/state";
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useSetAtom } from "jotai";
 import { useEffect, useState } from "react";

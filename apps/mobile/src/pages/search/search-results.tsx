@@ -1,7 +1,4 @@
-import type {
-	LibraryMatch,
-	LookupMatch,
-} from "@palmrack/models/src/library/search";
+import type { LibraryMatch, LookupMatch } from "@palmrack/models";
 import { compact } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";

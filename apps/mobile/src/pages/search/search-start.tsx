@@ -1,4 +1,4 @@
-import { recentSearchesAtom } from "@palmrack/state/src/search";
+import { recentSearchesAtom } from "@palmrack/state";
 import { sumBy } from "es-toolkit";
 import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";

@@ -3,7 +3,7 @@ import {
 	type LibrarySource,
 	mergeLookupResults,
 	searchLibraries,
-} from "@palmrack/models/src/library/search";
+} from "@palmrack/models";
 import { useDebounceValue } from "usehooks-ts";
 import {
 	getLookupResource,

@@ -1,5 +1,4 @@
-import { getHealthAtom } from "@palmrack/state";
-import { getHostKeyAtom } from "@palmrack/state/src/ssh";
+import { getHealthAtom, getHostKeyAtom } from "@palmrack/state";
 import { formatDate } from "@palmrack/utils";
 import { useAtomValue } from "jotai";
 import type { ComponentType } from "react";
@@ -16,7 +15,7 @@ import { ScrollPage } from "../../components/screen/scroll-page";
 import type { ConnectionProps } from "../../components/services/service-tab";
 import { Fingerprint } from "../../components/ssh/fingerprint";
 import { Card } from "../../primitives/card";
-import { FingerprintIcon, UntrustedIcon } from "../../primitives/icons-ssh";
+import { FingerprintIcon, UntrustedIcon } from "../../primitives/icons";
 import { VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 

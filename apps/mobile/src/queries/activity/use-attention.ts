@@ -15,11 +15,12 @@ import {
 	type Problem,
 	type ProblemReport,
 } from "@palmrack/models";
-import { enabledConnectionsAtom, getHealthAtom } from "@palmrack/state";
 import {
 	dismissalsByConnectionIdAtom,
+	enabledConnectionsAtom,
+	getHealthAtom,
 	pruneDismissals,
-} from "@palmrack/state/src/attention";
+} from "@palmrack/state";
 import { atom, useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { useConnectionsWith } from "../../hooks/use-connections";

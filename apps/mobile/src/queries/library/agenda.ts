@@ -1,5 +1,5 @@
 import type { CalendarEvent, List } from "@palmrack/models";
-import { createAgenda } from "@palmrack/models/src/library/agenda";
+import { createAgenda } from "@palmrack/models";
 import { startOfToday } from "date-fns/startOfToday";
 import { subDays } from "date-fns/subDays";
 import { useConnectionsWith } from "../../hooks/use-connections";

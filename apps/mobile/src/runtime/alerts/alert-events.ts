@@ -1,11 +1,12 @@
-import { type CapabilityName, hasCapability } from "@palmrack/api";
-import type { AlertEvent, Connection, ServiceKind } from "@palmrack/models";
+import {
+	type CapabilityName,
+	getServiceDefinition,
+	hasCapability,
+} from "@palmrack/api";
+import type { AlertEvent, Connection } from "@palmrack/models";
 
 /** An event that has its own switch. "healthWarning" is an option of "healthError". */
 export type SwitchEvent = Exclude<AlertEvent, "healthWarning">;
-
-/** The kinds whose payloads the relay parses, but which have no `webhooks` capability. */
-const manualWebhookKinds: ServiceKind[] = ["seerr", "jellyseerr", "overseerr"];
 
 const eventCapabilities: [SwitchEvent, CapabilityName][] = [
 	["grab", "webhooks"],
@@ -14,9 +15,8 @@ const eventCapabilities: [SwitchEvent, CapabilityName][] = [
 	["request", "mediaRequests"],
 ];
 
-/** True when the user pastes the webhook URL into the service, because the app cannot set it. */
 export function hasManualWebhook({ kind }: Connection): boolean {
-	return manualWebhookKinds.includes(kind);
+	return getServiceDefinition(kind).hasManualWebhook === true;
 }
 
 export function supportsAlerts(connection: Connection): boolean {

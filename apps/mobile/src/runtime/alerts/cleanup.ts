@@ -1,11 +1,12 @@
 import { createServiceClient, type WebhooksCapability } from "@palmrack/api";
 import type { Connection } from "@palmrack/models";
-import { findConnection, readConnectionSecrets } from "@palmrack/state";
 import {
+	findConnection,
 	getAlertEventsAtom,
 	getSubscriptionAtom,
+	readConnectionSecrets,
 	recentAlertsAtom,
-} from "@palmrack/state/src/alerts";
+} from "@palmrack/state";
 
 import type { AppRuntime } from "../app-runtime";
 import { getLoginOptions } from "../login-options";

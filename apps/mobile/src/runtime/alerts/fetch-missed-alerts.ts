@@ -1,11 +1,12 @@
 import type { Alert, AlertPage } from "@palmrack/models";
-import { type AppStore, findConnection } from "@palmrack/state";
 import {
+	type AppStore,
 	alertCursorAtom,
 	deviceRegistrationAtom,
+	findConnection,
 	hasAlertEventsAtom,
 	recentAlertsAtom,
-} from "@palmrack/state/src/alerts";
+} from "@palmrack/state";
 import { orderBy, uniqBy } from "es-toolkit";
 import { atom } from "jotai";
 import pLimit from "p-limit";

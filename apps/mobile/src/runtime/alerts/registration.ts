@@ -4,7 +4,7 @@ import {
 	alertCursorAtom,
 	deviceRegistrationAtom,
 	relayUrlAtom,
-} from "@palmrack/state/src/alerts";
+} from "@palmrack/state";
 import { noop } from "es-toolkit";
 import type { AppRuntime } from "../app-runtime";
 import { type PushProblem, pushProblemAtom } from "./status";

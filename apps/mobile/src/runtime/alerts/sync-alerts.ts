@@ -1,6 +1,9 @@
 import { hasErrorReason } from "@palmrack/api";
-import { connectionsAtom } from "@palmrack/state";
-import { getSubscriptionAtom, relayUrlAtom } from "@palmrack/state/src/alerts";
+import {
+	connectionsAtom,
+	getSubscriptionAtom,
+	relayUrlAtom,
+} from "@palmrack/state";
 import { once } from "es-toolkit";
 import type { AppRuntime } from "../app-runtime";
 import { supportsAlerts } from "./alert-events";

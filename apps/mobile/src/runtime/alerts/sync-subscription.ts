@@ -4,12 +4,13 @@ import {
 	ServiceError,
 } from "@palmrack/api";
 import type { AlertEvent, Connection } from "@palmrack/models";
-import { createId, findConnection } from "@palmrack/state";
 import {
 	type AlertSubscription,
+	createId,
+	findConnection,
 	getAlertEventsAtom,
 	getSubscriptionAtom,
-} from "@palmrack/state/src/alerts";
+} from "@palmrack/state";
 import { noop, xor } from "es-toolkit";
 import type { AppRuntime } from "../app-runtime";
 import { createServiceAccess } from "../service-access";

@@ -18,6 +18,7 @@ function defineSeerrFork(
 		protocol: "http",
 		category: "requests",
 		defaultPort: 5055,
+		hasManualWebhook: true,
 		authTypes: ["apiKey"],
 		pastedPathPattern:
 			/\/(api(\/v1(\/.*)?)?|(settings|discover)(\/.*)?|login)$/i,

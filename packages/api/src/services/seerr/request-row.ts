@@ -34,7 +34,7 @@ const OVERSEERR_AVAILABILITY_BY_CODE: Record<number, MediaAvailability> = {
 };
 
 /** An unknown code becomes "approved", the status that offers no action and claims no outcome. */
-export const requestStatusSchema = v.pipe(
+const requestStatusSchema = v.pipe(
 	v.fallback(v.number(), 0),
 	v.transform((code) => REQUEST_STATUS_BY_CODE[code] ?? "approved"),
 );

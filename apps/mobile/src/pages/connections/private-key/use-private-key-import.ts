@@ -1,10 +1,9 @@
-import type { PrivateKeyErrorCode } from "@palmrack/api/src/ssh";
+import type { PrivateKeyErrorCode } from "@palmrack/api";
 import { delay } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLocalAction } from "../../../actions/use-local-action";
-import { FileIcon, PasteIcon } from "../../../primitives/icons";
-import { UnlockIcon } from "../../../primitives/icons-ssh";
+import { FileIcon, PasteIcon, UnlockIcon } from "../../../primitives/icons";
 import { useDependencies } from "../../../runtime/runtime-context";
 
 /** An RSA key of 16,384 bits takes 13 kB, so nothing past this limit belongs to a key. */

@@ -1,4 +1,4 @@
-import { getHostKeyAtom } from "@palmrack/state/src/ssh";
+import { getHostKeyAtom } from "@palmrack/state";
 import { formatDate } from "@palmrack/utils";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";

@@ -6,10 +6,7 @@ import {
 	ActionButton,
 	ActionIconButton,
 } from "../../../components/action-button";
-import {
-	MonitoredIcon,
-	UnmonitoredIcon,
-} from "../../../primitives/icons-library";
+import { MonitoredIcon, UnmonitoredIcon } from "../../../primitives/icons";
 
 interface TargetProps {
 	connectionId: string;

@@ -4,7 +4,7 @@ import {
 	libraryFilters,
 	librarySortFields,
 } from "@palmrack/models";
-import { getLibraryViewAtom } from "@palmrack/state/src/library";
+import { getLibraryViewAtom } from "@palmrack/state";
 import { formatBytes, formatPercent, joinFacts } from "@palmrack/utils";
 import { sumBy } from "es-toolkit";
 import { useAtom } from "jotai";

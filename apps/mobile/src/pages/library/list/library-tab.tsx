@@ -1,5 +1,5 @@
 import type { LibraryItem } from "@palmrack/models";
-import { getLibraryViewAtom } from "@palmrack/state/src/library";
+import { getLibraryViewAtom } from "@palmrack/state";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
 import { useDeferredValue, useRef, useState } from "react";

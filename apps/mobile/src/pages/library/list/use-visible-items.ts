@@ -6,7 +6,7 @@ import {
 	searchLibraryItems,
 	sortLibraryItems,
 } from "@palmrack/models";
-import type { LibraryView } from "@palmrack/state/src/library";
+import type { LibraryView } from "@palmrack/state";
 
 /** A hook of its own, so that React Compiler caches the sort apart from the search and a keystroke never sorts. */
 function useSortedItems(

@@ -1,5 +1,4 @@
-import { enabledConnectionsAtom } from "@palmrack/state";
-import { hasAlertEventsAtom } from "@palmrack/state/src/alerts";
+import { enabledConnectionsAtom, hasAlertEventsAtom } from "@palmrack/state";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useOpenAlertSettingsAction } from "../../../actions/alerts";

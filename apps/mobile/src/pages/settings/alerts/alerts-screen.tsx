@@ -1,4 +1,4 @@
-import { relayUrlAtom } from "@palmrack/state/src/alerts";
+import { relayUrlAtom } from "@palmrack/state";
 import { useAtomValue } from "jotai";
 import type { PropsWithChildren } from "react";
 

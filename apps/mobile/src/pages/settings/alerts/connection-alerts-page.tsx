@@ -1,7 +1,4 @@
-import {
-	getAlertEventsAtom,
-	getSubscriptionAtom,
-} from "@palmrack/state/src/alerts";
+import { getAlertEventsAtom, getSubscriptionAtom } from "@palmrack/state";
 import { useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useSendTestAlertAction } from "../../../actions/alerts";

@@ -1,5 +1,5 @@
 import type { AlertEvent } from "@palmrack/models";
-import { getAlertEventsAtom } from "@palmrack/state/src/alerts";
+import { getAlertEventsAtom } from "@palmrack/state";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

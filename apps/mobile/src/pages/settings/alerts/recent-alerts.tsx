@@ -1,5 +1,5 @@
 import type { Alert } from "@palmrack/models";
-import { recentAlertsAtom } from "@palmrack/state/src/alerts";
+import { recentAlertsAtom } from "@palmrack/state";
 import { joinFacts } from "@palmrack/utils";
 import { useRouter } from "expo-router";
 import { useAtomValue } from "jotai";

@@ -1,5 +1,5 @@
 import { parseServiceUrl } from "@palmrack/api";
-import { relayUrlAtom } from "@palmrack/state/src/alerts";
+import { relayUrlAtom } from "@palmrack/state";
 import { useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";

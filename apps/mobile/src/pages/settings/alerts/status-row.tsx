@@ -1,8 +1,5 @@
 import type { Connection } from "@palmrack/models";
-import {
-	getAlertEventsAtom,
-	getSubscriptionAtom,
-} from "@palmrack/state/src/alerts";
+import { getAlertEventsAtom, getSubscriptionAtom } from "@palmrack/state";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/row";

@@ -1,6 +1,9 @@
 import { MIN_REFRESH_SECONDS, preferencesSchema } from "@palmrack/models";
-import { connectionsAtom, preferencesAtom } from "@palmrack/state";
-import { hasAlertEventsAtom } from "@palmrack/state/src/alerts";
+import {
+	connectionsAtom,
+	hasAlertEventsAtom,
+	preferencesAtom,
+} from "@palmrack/state";
 import { useRouter } from "expo-router";
 import { useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import { isValidFileName } from "@palmrack/api/src/ssh";
+import { isValidFileName } from "@palmrack/api";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";

@@ -1,4 +1,4 @@
-import type { RemoteTerminal } from "@palmrack/api/src/ssh";
+import type { RemoteTerminal } from "@palmrack/api";
 import { useTranslation } from "react-i18next";
 import type { Action } from "../../../actions/action";
 import { useLocalAction } from "../../../actions/use-local-action";

@@ -1,13 +1,9 @@
-import {
-	TERMINAL_FONT_SIZES,
-	terminalFontSizeAtom,
-} from "@palmrack/state/src/ssh";
+import { TERMINAL_FONT_SIZES, terminalFontSizeAtom } from "@palmrack/state";
 import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Sheet } from "../../../components/sheet/sheet";
 import { IconButton } from "../../../primitives/icon-button";
-import { AddIcon } from "../../../primitives/icons";
-import { DecreaseIcon } from "../../../primitives/icons-ssh";
+import { AddIcon, DecreaseIcon } from "../../../primitives/icons";
 import { HStack } from "../../../primitives/stack";
 import { Text } from "../../../primitives/text";
 

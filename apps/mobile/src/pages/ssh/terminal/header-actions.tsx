@@ -8,8 +8,11 @@ import { ServiceSwitcher } from "../../../components/services/service-switcher";
 import type { ConnectionProps } from "../../../components/services/service-tab";
 import { useSheet } from "../../../hooks/use-sheet";
 import { IconButton } from "../../../primitives/icon-button";
-import { PasteIcon, ServicesIcon } from "../../../primitives/icons";
-import { FontSizeIcon } from "../../../primitives/icons-ssh";
+import {
+	FontSizeIcon,
+	PasteIcon,
+	ServicesIcon,
+} from "../../../primitives/icons";
 import { ClipboardSheet } from "./clipboard-sheet";
 import { FontSizeSheet } from "./font-size-sheet";
 

@@ -10,7 +10,7 @@ import {
 	ArrowRightKeyIcon,
 	ArrowUpKeyIcon,
 	KeyboardIcon,
-} from "../../../primitives/icons-ssh";
+} from "../../../primitives/icons";
 import { Pressable } from "../../../primitives/pressable";
 import { HStack, VStack } from "../../../primitives/stack";
 import { Text } from "../../../primitives/text";

@@ -1,4 +1,4 @@
-import { encodeTextChange } from "@palmrack/api/src/ssh";
+import { encodeTextChange } from "@palmrack/api";
 import { type ComponentRef, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, TextInput } from "react-native";

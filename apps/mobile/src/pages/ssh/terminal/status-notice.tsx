@@ -1,4 +1,4 @@
-import type { RemoteTerminal } from "@palmrack/api/src/ssh";
+import type { RemoteTerminal } from "@palmrack/api";
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/notice";

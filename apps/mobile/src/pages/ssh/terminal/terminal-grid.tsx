@@ -1,8 +1,4 @@
-import type {
-	TerminalColor,
-	TerminalFrame,
-	TerminalSpan,
-} from "@palmrack/api/src/ssh";
+import type { TerminalColor, TerminalFrame, TerminalSpan } from "@palmrack/api";
 import { range } from "es-toolkit";
 import { memo } from "react";
 import { Text, type TextStyle, View } from "react-native";

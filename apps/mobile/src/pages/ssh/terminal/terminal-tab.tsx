@@ -1,4 +1,4 @@
-import type { RemoteTerminal } from "@palmrack/api/src/ssh";
+import type { RemoteTerminal } from "@palmrack/api";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

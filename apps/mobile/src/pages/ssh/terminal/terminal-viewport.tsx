@@ -1,5 +1,5 @@
-import type { RemoteTerminal } from "@palmrack/api/src/ssh";
-import { terminalFontSizeAtom } from "@palmrack/state/src/ssh";
+import type { RemoteTerminal } from "@palmrack/api";
+import { terminalFontSizeAtom } from "@palmrack/state";
 import { noop } from "es-toolkit";
 import { useAtomValue } from "jotai";
 import { useEffect, useState, useSyncExternalStore } from "react";

@@ -1,4 +1,4 @@
-import type { RemoteTerminal, TerminalKey } from "@palmrack/api/src/ssh";
+import type { RemoteTerminal, TerminalKey } from "@palmrack/api";
 import { useState } from "react";
 
 /** The state that the soft keyboard and the key bar share. */

@@ -1,7 +1,6 @@
 import type { ArtworkRef, PlaybackRecord } from "@palmrack/models";
 import { isValid } from "date-fns/isValid";
 import { lightFormat } from "date-fns/lightFormat";
-import { parse } from "date-fns/parse";
 import { sortBy } from "es-toolkit";
 import * as v from "valibot";
 import type { PlaybackStatsCapability } from "../../../capabilities";
@@ -42,10 +41,24 @@ const historyRowSchema = v.object({
 	PlaybackDuration: optionalNumber,
 });
 
-// Hermes's `Date.parse` does not accept "Jan 08, 2027".
+const MONTH_NAMES = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(
+	" ",
+);
+
+/** Hermes's `Date.parse` does not accept "Jan 08, 2027". */
+function parseDateKey(key: string): Date {
+	const [monthName = "", day, year] = key.split(/,? /);
+	const monthIndex = MONTH_NAMES.indexOf(monthName);
+	return new Date(
+		Number(year),
+		monthIndex === -1 ? Number.NaN : monthIndex,
+		Number(day),
+	);
+}
+
 const dateKeySchema = v.pipe(
 	v.string(),
-	v.transform((key) => parse(key, "MMM dd, yyyy", 0)),
+	v.transform(parseDateKey),
 	v.check((date) => isValid(date)),
 );
 /** Early versions report only the count. */

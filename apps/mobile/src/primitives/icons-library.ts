@@ -1,2 +1,0 @@
-export { default as MonitoredIcon } from "iconsax-react-nativejs/dist/esm/Eye";
-export { default as UnmonitoredIcon } from "iconsax-react-nativejs/dist/esm/EyeSlash";

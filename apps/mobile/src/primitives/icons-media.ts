@@ -1,1 +1,0 @@
-export { default as StopStreamIcon } from "iconsax-react-nativejs/dist/esm/StopCircle";

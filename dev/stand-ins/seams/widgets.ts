@@ -1,8 +1,0 @@
-import { createBackgroundScheduler, createWidgetPublisher } from "../widgets";
-
-export function createWidgetStandIns() {
-	return {
-		widgetPublisher: createWidgetPublisher(),
-		backgroundScheduler: createBackgroundScheduler(),
-	};
-}
