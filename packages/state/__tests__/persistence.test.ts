@@ -3,6 +3,7 @@ import { describe, expect, it, vi } from "vitest";
 import {
 	connectionsAtom,
 	deleteConnectionAtom,
+	getAlertEventsAtom,
 	persistenceAtom,
 	preferencesAtom,
 	SnapshotStore,
@@ -72,6 +73,16 @@ describe("the secure store", () => {
 
 		await vi.waitFor(() => expect(listSecretKeys(device)).toEqual([]));
 	});
+});
+
+it("forgets a deleted connection's state without a restart", async () => {
+	const store = createDevice().launch();
+	await saveConnection(store, "sonarr");
+	store.set(getAlertEventsAtom("sonarr"), ["grab"]);
+
+	await store.set(deleteConnectionAtom, "sonarr");
+
+	expect(store.get(getAlertEventsAtom("sonarr"))).toEqual([]);
 });
 
 describe("snapshots", () => {

@@ -119,7 +119,8 @@ export const deleteConnectionAtom = atom(
 		await vault.removeWithPrefix(getConnectionSecretKey(connectionId, ""));
 		records.removeWithPrefix(getConnectionStatePrefix(connectionId));
 		records.remove(CONNECTION_PREFIX + connectionId);
-		set(connectionsAtom);
+		// Every atom reads again, so none keeps a value for this id, which an import can bring back.
+		set(persistenceAtom, { records, vault });
 	},
 );
 
