@@ -2,6 +2,7 @@ import type { DashboardPage } from "@palmrack/models";
 import { StyleSheet } from "react-native-unistyles";
 import { ActionButton, ActionIconButton } from "../../components/action-button";
 import { BottomBar } from "../../components/screen/bottom-bar";
+import { useHardwareBack } from "../../hooks/use-hardware-back";
 import { HStack } from "../../primitives/stack";
 import {
 	useAddPageAction,
@@ -9,13 +10,14 @@ import {
 	useRemovePageAction,
 } from "./edit-actions";
 
-export function EditBar({
-	page,
-	onSelectPage,
-}: {
+interface EditBarProps {
 	page: DashboardPage;
 	onSelectPage(pageIndex: number): void;
-}) {
+	onDone(): void;
+}
+
+export function EditBar({ page, onSelectPage, onDone }: EditBarProps) {
+	useHardwareBack(onDone);
 	const addWidgetAction = useAddWidgetAction(page.id);
 	const addPageAction = useAddPageAction(onSelectPage);
 	const removePageAction = useRemovePageAction(page);

@@ -54,7 +54,13 @@ export function HomePage() {
 			}
 			{...(isEditing && {
 				hasServicesButton: false,
-				bottomBar: <EditBar page={page} onSelectPage={setSelectedIndex} />,
+				bottomBar: (
+					<EditBar
+						onDone={() => setIsEditing(false)}
+						page={page}
+						onSelectPage={setSelectedIndex}
+					/>
+				),
 			})}
 		>
 			<Pager
