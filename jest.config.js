@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ESM_PACKAGES = [
 	"react-native",
 	"@react-native",
@@ -58,6 +60,8 @@ function createProject(platform) {
 
 module.exports = {
 	testTimeout: 120_000,
+	// The default leaves one core idle, which doubles the run time on two.
+	maxWorkers: Math.min(availableParallelism(), 4),
 	projects: [
 		createProject("ios"),
 		createProject("android"),

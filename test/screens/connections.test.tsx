@@ -1,5 +1,6 @@
 import { connectionsAtom } from "@palmrack/state";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { addFakeJob } from "../fake-server/download-client/state";
 import { createQbittorrentFake } from "../fake-server/qbittorrent";
 import { createRadarrFake } from "../fake-server/radarr";
 import { createSabnzbdFake } from "../fake-server/sabnzbd";
@@ -58,8 +59,10 @@ it("acceptance 4: leaving the home Wi-Fi switches to the fallback host", async (
 
 	sabnzbd.intercept(() => undefined);
 	await act(() => dependencies.networkMonitor.changeNetwork(CELLULAR_NETWORK));
+	addFakeJob(sabnzbd.state, { downloadId: "added-later", name: "Added Later" });
 
 	expect(await screen.findByText(/Fallback$/)).toBeVisible();
+	expect(await screen.findByText("Added Later")).toBeOnTheScreen();
 });
 
 describe("editor", () => {
