@@ -43,6 +43,15 @@ describe.each(mediaServiceCases)("%s streams", (_name, createFake) => {
 		});
 	});
 
+	it("removes the domain from a user name that is an email address", async () => {
+		const fake = await startFake(createFake);
+		getSession(fake.state, "transcode").userName = "maya@example.test";
+
+		const { items } = await listStreams(fake);
+
+		expect(items[0]?.userName).toBe("maya");
+	});
+
 	it("distinguishes the three play methods", async () => {
 		const { items } = await listStreams(await startFake(createFake));
 

@@ -6,6 +6,7 @@ import {
 	numberOrZero,
 	optionalNumber,
 	optionalText,
+	optionalUserName,
 } from "../media/fields";
 import { toStreamProgress } from "../media/stream-fields";
 import { describeItem, type GetPosterPath, itemSchema } from "./item";
@@ -32,7 +33,7 @@ const trackSchema = v.object({
 });
 const sessionSchema = v.object({
 	Id: optionalText,
-	UserName: optionalText,
+	UserName: optionalUserName,
 	Client: optionalText,
 	DeviceName: optionalText,
 	SupportsRemoteControl: booleanOrFalse,

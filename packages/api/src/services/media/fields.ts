@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { lenient } from "../../http/service-response";
+import { removeEmailDomain } from "../account-name";
 import { numericSchema } from "../numeric-schema";
 
 export const CLIENT_NAME = "Palmrack";
@@ -13,7 +14,13 @@ export const textSchema = v.pipe(
 	v.nonEmpty(),
 );
 
+export const userNameSchema = v.pipe(
+	textSchema,
+	v.transform(removeEmailDomain),
+);
+
 export const optionalText = lenient(textSchema);
+export const optionalUserName = lenient(userNameSchema);
 export const optionalNumber = lenient(numericSchema);
 export const numberOrZero = v.fallback(numericSchema, 0);
 export const booleanOrFalse = v.fallback(v.boolean(), false);

@@ -9,11 +9,8 @@ import type {
 import * as v from "valibot";
 import { lenient, parseRows } from "../../http/service-response";
 import { utcTimeSchema } from "../../http/utc-time-schema";
-import {
-	releaseYearSchema,
-	removeEmailDomain,
-	toTmdbPosterUrl,
-} from "../request-managers/fields";
+import { removeEmailDomain } from "../account-name";
+import { releaseYearSchema, toTmdbPosterUrl } from "../request-managers/fields";
 import { formatRequestId, type RequestKey } from "./request-id";
 
 const ABSOLUTE_URL_PATTERN = /^https?:\/\//i;
@@ -129,6 +126,7 @@ function toBaseRequest(
 	key: Omit<RequestKey, "rowId">,
 ): MediaRequest {
 	const status = getStatus(row);
+	const accountName = row.requestedByAlias || row.requestedUser?.userAlias;
 	return {
 		id: formatRequestId({ ...key, rowId: row.id }),
 		mediaType: key.mediaType,
@@ -136,9 +134,7 @@ function toBaseRequest(
 		availability: AVAILABILITY_BY_STATUS[status],
 		is4k: key.is4k,
 		seasons: [],
-		requesterName: removeEmailDomain(
-			row.requestedByAlias || row.requestedUser?.userAlias,
-		),
+		requesterName: accountName && removeEmailDomain(accountName),
 		requestedAt: row.requestedDate,
 		declineReason: status === "declined" ? row.deniedReason : undefined,
 	};

@@ -3,7 +3,12 @@ import * as v from "valibot";
 import type { StreamsCapability } from "../../capabilities";
 import { lenient, parseRows } from "../../http/service-response";
 import type { ServiceContext } from "../../service-definition";
-import { numberOrZero, optionalNumber, optionalText } from "../media/fields";
+import {
+	numberOrZero,
+	optionalNumber,
+	optionalText,
+	optionalUserName,
+} from "../media/fields";
 import { toPlexStreamIdentity, toStreamProgress } from "../media/stream-fields";
 import { describeMetadata, metadataSchema, parseContainer } from "./metadata";
 
@@ -12,7 +17,7 @@ const sessionSchema = v.object({
 	sessionKey: optionalText,
 	viewOffset: numberOrZero,
 	duration: numberOrZero,
-	User: lenient(v.object({ title: optionalText })),
+	User: lenient(v.object({ title: optionalUserName })),
 	Player: lenient(
 		v.object({
 			title: optionalText,

@@ -21,10 +21,3 @@ export const releaseYearSchema = v.pipe(
 export function toTmdbPosterUrl(posterPath: string): ArtworkRef {
 	return `https://image.tmdb.org${TMDB_POSTER_PATH}/${posterPath.replace(/^\//, "")}`;
 }
-
-/** An account without a username is named by its email address, which snapshots must not hold. */
-export function removeEmailDomain(
-	accountName: string | undefined,
-): string | undefined {
-	return accountName?.replace(/@\S+\.\S+/g, "");
-}

@@ -8,10 +8,8 @@ import * as v from "valibot";
 import { lenient } from "../../http/service-response";
 import { utcTimeSchema } from "../../http/utc-time-schema";
 import type { ServiceStatus } from "../../service-definition";
-import {
-	removeEmailDomain,
-	tmdbMediaTypeSchema,
-} from "../request-managers/fields";
+import { removeEmailDomain } from "../account-name";
+import { tmdbMediaTypeSchema } from "../request-managers/fields";
 
 const REQUEST_STATUS_BY_CODE: Record<number, MediaRequestStatus> = {
 	1: "pending",
@@ -109,7 +107,8 @@ export function toMediaRequest(
 		seasons: [...row.seasons].sort(
 			(left, right) => left.seasonNumber - right.seasonNumber,
 		),
-		requesterName: removeEmailDomain(row.requestedBy?.displayName),
+		requesterName:
+			row.requestedBy && removeEmailDomain(row.requestedBy.displayName),
 		requestedAt: row.createdAt,
 		progress: getProgress(
 			is4k ? media?.downloadStatus4k : media?.downloadStatus,

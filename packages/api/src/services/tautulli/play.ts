@@ -2,6 +2,7 @@ import type { ArtworkRef, PlaybackRecord, PlayMethod } from "@palmrack/models";
 import * as v from "valibot";
 import { appendQuery } from "../../http/encoding";
 import { lenient } from "../../http/service-response";
+import { removeEmailDomain } from "../account-name";
 import {
 	optionalNumber,
 	optionalText,
@@ -67,7 +68,7 @@ export function describePlay(
 		artwork: getPosterPath(
 			(isEpisode ? row.grandparent_thumb : undefined) ?? row.thumb,
 		),
-		userName: row.friendly_name,
+		userName: row.friendly_name && removeEmailDomain(row.friendly_name),
 		playerName: row.player,
 		playMethod: PLAY_METHODS[row.transcode_decision],
 	};

@@ -10,6 +10,7 @@ import {
 	optionalNumber,
 	optionalText,
 	textSchema,
+	userNameSchema,
 } from "../media/fields";
 import {
 	HISTORY_PAGE_SIZE,
@@ -43,7 +44,7 @@ const titleRowSchema = v.object({
 });
 const userRowSchema = v.object({
 	user_id: textSchema,
-	friendly_name: textSchema,
+	friendly_name: userNameSchema,
 	total_plays: numberOrZero,
 });
 

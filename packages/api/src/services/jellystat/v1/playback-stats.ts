@@ -12,8 +12,10 @@ import {
 	numberOrZero,
 	optionalNumber,
 	optionalText,
+	optionalUserName,
 	POSTER_SIZE,
 	textSchema,
+	userNameSchema,
 } from "../../media/fields";
 import {
 	HISTORY_PAGE_SIZE,
@@ -34,7 +36,7 @@ const historyRowSchema = v.object({
 	SeriesName: optionalText,
 	SeasonNumber: optionalNumber,
 	EpisodeNumber: optionalNumber,
-	UserName: optionalText,
+	UserName: optionalUserName,
 	DeviceName: optionalText,
 	PlayMethod: optionalPlayMethod,
 	ActivityDateInserted: lenient(utcTimeSchema),
@@ -81,7 +83,7 @@ const titleRowSchema = v.object({
 });
 const userRowSchema = v.object({
 	UserId: textSchema,
-	Name: textSchema,
+	Name: userNameSchema,
 	Plays: numberOrZero,
 });
 

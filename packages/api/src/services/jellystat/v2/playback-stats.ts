@@ -12,7 +12,9 @@ import {
 	numberOrZero,
 	optionalNumber,
 	optionalText,
+	optionalUserName,
 	textSchema,
+	userNameSchema,
 } from "../../media/fields";
 import {
 	HISTORY_PAGE_SIZE,
@@ -35,7 +37,7 @@ const historyRowSchema = v.object({
 	itemId: optionalText,
 	seriesId: optionalText,
 	seriesName: optionalText,
-	userName: optionalText,
+	userName: optionalUserName,
 	device: optionalText,
 	playMethod: optionalPlayMethod,
 	dateCreated: lenient(utcTimeSchema),
@@ -48,7 +50,7 @@ const titleRowSchema = v.object({
 });
 const userRowSchema = v.object({
 	id: textSchema,
-	username: textSchema,
+	username: userNameSchema,
 	playCount: numberOrZero,
 });
 
