@@ -88,7 +88,7 @@ describe("Servarr payloads", () => {
 			message: "GET https://indexer.test/api?apikey=abc failed",
 		});
 
-		expect(alert?.body).toBe("GET https://indexer.test/api failed");
+		expect(alert?.body).toBe("GET indexer.test failed");
 	});
 
 	it("does not report the placeholder title of a Test event", () => {

@@ -114,8 +114,3 @@ export function createAlertUrl({
 	const query = new URLSearchParams({ alertId: id, connectionId, ...target });
 	return `palmrack://alerts/open?${query}`;
 }
-
-/** Removes URL queries: a health message can quote a request that holds an indexer's key. */
-export function redactHealthMessage(message: string): string {
-	return message.replace(/https?:\/\/\S+/g, (url) => url.replace(/\?.*/, ""));
-}

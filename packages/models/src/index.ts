@@ -17,6 +17,7 @@ export * from "./media-requests";
 export * from "./nas";
 export * from "./playback-stats";
 export * from "./preferences";
+export * from "./redact-urls";
 export * from "./releases";
 export * from "./resource-metrics";
 export * from "./service-failure";

@@ -41,6 +41,18 @@ describe("getQueue", () => {
 		},
 	);
 
+	it("reduces a URL in a download's title and message to its host", async () => {
+		const row = await readQueueRow({
+			title: "Fetching https://indexer.test/api?t=get&apikey=1234",
+			errorMessage: "No answer from udp://tracker.test/1234/announce",
+		});
+
+		expect(row).toMatchObject({
+			releaseTitle: "Fetching indexer.test",
+			messages: ["No answer from tracker.test"],
+		});
+	});
+
 	it("merges the rows of a season pack without adding their sizes", async () => {
 		const { fake, library } = await startLibraryManager(sonarr);
 

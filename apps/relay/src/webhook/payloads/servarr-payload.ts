@@ -1,4 +1,4 @@
-import { redactHealthMessage } from "@palmrack/models";
+import { redactUrls } from "@palmrack/models";
 import { formatEpisodeNumber, joinFacts } from "@palmrack/utils";
 import * as v from "valibot";
 import type { AlertContent } from "../../alert/alert-content";
@@ -127,7 +127,7 @@ function toHealthAlert({
 	return {
 		event: isError ? "healthError" : "healthWarning",
 		title: `${instanceName} has a ${isError ? "critical problem" : "warning"}`,
-		body: redactHealthMessage(message),
+		body: redactUrls(message),
 		target: { type: "health" },
 	};
 }

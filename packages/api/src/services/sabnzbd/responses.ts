@@ -1,11 +1,12 @@
-import type {
-	DownloadFile,
-	DownloadHistoryEntry,
-	DownloadItem,
-	DownloadQueue,
-	DownloadState,
-	List,
-	Page,
+import {
+	type DownloadFile,
+	type DownloadHistoryEntry,
+	type DownloadItem,
+	type DownloadQueue,
+	type DownloadState,
+	type List,
+	type Page,
+	redactUrls,
 } from "@palmrack/models";
 import * as v from "valibot";
 import {
@@ -48,6 +49,9 @@ const categorySchema = lenient(
 	v.pipe(v.string(), v.notValues(["", "*", "None"])),
 );
 
+/** Until its NZB is fetched, a job is named after its URL. */
+const jobNameSchema = v.pipe(v.string(), v.transform(redactUrls));
+
 const queueSchema = v.object({
 	queue: v.object({
 		paused: v.fallback(v.boolean(), false),
@@ -59,7 +63,7 @@ const queueSchema = v.object({
 });
 const slotSchema = v.object({
 	nzo_id: v.string(),
-	filename: v.string(),
+	filename: jobNameSchema,
 	status: v.fallback(v.string(), ""),
 	mb: decimalSchema,
 	mbleft: decimalSchema,
@@ -72,7 +76,7 @@ const historySchema = v.object({
 });
 const historySlotSchema = v.object({
 	nzo_id: v.string(),
-	name: v.string(),
+	name: jobNameSchema,
 	status: v.fallback(v.string(), ""),
 	bytes: quantitySchema,
 	category: categorySchema,
@@ -98,15 +102,10 @@ function parseEtaSeconds(timeLeft: string): number | undefined {
 	return ((days * 24 + hours) * 60 + minutes) * 60 + seconds || undefined;
 }
 
-/** Until its NZB is fetched, a job is named after its URL, which can contain an indexer's key. */
-function toTitle(jobName: string): string {
-	return jobName.replace(/https?:\/\/(?:[^\s/]*@)?([^\s/?]+)\S*/gi, "$1");
-}
-
 function toItem(slot: v.InferOutput<typeof slotSchema>): DownloadItem {
 	return {
 		id: slot.nzo_id,
-		title: toTitle(slot.filename),
+		title: slot.filename,
 		state: SLOT_STATES[slot.status] ?? "queued",
 		progress: calculateProgress(slot.mb - slot.mbleft, slot.mb),
 		sizeBytes: Math.round(slot.mb * BYTES_PER_MEGABYTE) || undefined,
@@ -164,7 +163,7 @@ export function parseHistory(
 		historySlotSchema,
 		(slot): DownloadHistoryEntry => ({
 			id: slot.nzo_id,
-			title: toTitle(slot.name),
+			title: slot.name,
 			state: HISTORY_STATES[slot.status] ?? "processing",
 			sizeBytes: slot.bytes || undefined,
 			category: slot.category,

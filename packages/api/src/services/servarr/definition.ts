@@ -1,4 +1,4 @@
-import { type DownloadProtocol, redactHealthMessage } from "@palmrack/models";
+import { type DownloadProtocol, redactUrls } from "@palmrack/models";
 import * as v from "valibot";
 import type { SystemHealthCapability } from "../../capabilities";
 import { authenticateWithHeader } from "../../http/authenticator";
@@ -68,7 +68,7 @@ function createSystemHealth(
 				({ source, type, message }) => ({
 					id: `${source}:${message}`,
 					severity: type,
-					message: redactHealthMessage(message),
+					message: redactUrls(message),
 				}),
 			);
 		},

@@ -4,6 +4,7 @@ import {
 	getReleaseDayStart,
 	type LibraryDisk,
 	type LibraryHistoryEvent,
+	redactUrls,
 } from "@palmrack/models";
 import * as v from "valibot";
 import type { LibraryCapability } from "../../../capabilities";
@@ -65,7 +66,7 @@ function createHistoryEventSchema({ schemas }: LibraryDialect) {
 				subject: v.parse(lenient(schemas.subjectSchema), row),
 				downloadId: row.downloadId,
 				quality: row.quality,
-				message: row.data?.message,
+				message: row.data?.message && redactUrls(row.data.message),
 				occurredAt: row.date,
 			}),
 		),

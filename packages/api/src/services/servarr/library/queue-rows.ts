@@ -1,7 +1,8 @@
-import type {
-	LibraryQueueItem,
-	LibraryQueueState,
-	LibrarySubject,
+import {
+	type LibraryQueueItem,
+	type LibraryQueueState,
+	type LibrarySubject,
+	redactUrls,
 } from "@palmrack/models";
 import { clamp, compact, uniq } from "es-toolkit";
 import * as v from "valibot";
@@ -90,7 +91,7 @@ function getMessages({
 	const reasons = statusMessages.flatMap(({ title, messages }) =>
 		messages.length > 0 ? messages : [title],
 	);
-	return uniq(compact([errorMessage, ...reasons]));
+	return uniq(compact([errorMessage, ...reasons]).map(redactUrls));
 }
 
 function getProgress({ size, sizeleft, status }: QueueRow): number {
@@ -110,7 +111,8 @@ export function createQueueItemSchema(
 			(row): LibraryQueueItem => ({
 				id: row.id,
 				downloadId: row.downloadId,
-				releaseTitle: row.title,
+				// A usenet client names a job after its URL until it has fetched the NZB.
+				releaseTitle: redactUrls(row.title),
 				subject: v.parse(optionalSubject, row),
 				entryCount: 1,
 				state: getQueueState(row),
