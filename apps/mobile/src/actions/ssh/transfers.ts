@@ -53,7 +53,9 @@ async function uploadWithConfirmation(
 	directoryPath: string,
 	inputFile: InputFile,
 ): Promise<void> {
-	const { name, sizeBytes } = inputFile;
+	const { sizeBytes } = inputFile;
+	// An Android document provider can report a name with "/", which would leave `directoryPath`.
+	const name = inputFile.name.replaceAll("/", "_");
 	const uploadFile = (canOverwrite: boolean) =>
 		trackTransfer(
 			runtime.store,
