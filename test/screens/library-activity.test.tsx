@@ -110,6 +110,25 @@ describe("manual import", () => {
 		).toBeDefined();
 	});
 
+	it("asks before it replaces a movie's file", async () => {
+		const { fake } = await renderLibrary("radarr", "?tab=queue", (radarr) =>
+			stubRoute(radarr, "/manualimport", [
+				{
+					path: "/downloads/a.mkv",
+					movie: { id: 1, title: "Low Orbit", movieFileId: 7 },
+				},
+			]),
+		);
+		await pressButton("Manual Import");
+
+		await pressButton("Import 1 File");
+
+		expect(
+			await screen.findByText("Replace 1 file in your library?"),
+		).toBeOnTheScreen();
+		expect(fake.state.commands).toEqual([]);
+	});
+
 	it("imports a file with a corrected quality", async () => {
 		const { fake } = await renderLibrary("radarr", "?tab=queue");
 		await pressButton("Manual Import");

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import {
 	applyImportEdits,
+	countReplacingFiles,
 	getSelectedImportFiles,
 	hasDuplicateMatch,
 	type ImportMatch,
@@ -72,3 +73,27 @@ it.each([
 		).toBe(expected);
 	},
 );
+
+describe("countReplacingFiles", () => {
+	const item = { id: "1", title: "Title", fileCount: 1 };
+
+	it("counts a movie that has a file", () => {
+		const file = createFile("movie", { item, entries: [] });
+
+		expect(countReplacingFiles([file])).toBe(1);
+	});
+
+	it("counts an episode that has a file", () => {
+		const entries = [{ id: "1", number: 1, title: "Pilot", file: {} }];
+
+		expect(countReplacingFiles([createFile("pilot", { item, entries })])).toBe(
+			1,
+		);
+	});
+
+	it("ignores the files of a series' other episodes", () => {
+		const file = createFile("episode", { ...createMatch("2"), item });
+
+		expect(countReplacingFiles([file])).toBe(0);
+	});
+});

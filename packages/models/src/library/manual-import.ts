@@ -1,9 +1,9 @@
 import type { LibraryEntry, LibraryGroup, LibraryItem } from "./items";
 
 export interface ImportMatch {
-	item: Pick<LibraryItem, "id" | "title">;
+	item: Pick<LibraryItem, "id" | "title"> & { fileCount?: number };
 	group?: Pick<LibraryGroup, "id" | "seasonNumber" | "title">;
-	entries: Pick<LibraryEntry, "id" | "number" | "title">[];
+	entries: Pick<LibraryEntry, "id" | "number" | "title" | "file">[];
 	/** The edition of the album that `entries` belong to. The default is the monitored one. */
 	albumReleaseId?: string;
 }
@@ -75,10 +75,17 @@ export function getSelectedImportFiles(
 
 /** True when two files claim one movie, episode or track, so one would replace the other. */
 export function hasDuplicateMatch(files: MatchedImportCandidate[]): boolean {
-	const ids = files
-		.flatMap(({ match }) =>
-			match.entries.length > 0 ? match.entries : [match.item],
-		)
-		.map(({ id }) => id);
+	const ids = files.flatMap(({ match: { item, entries } }) =>
+		entries.length > 0 ? entries.map(({ id }) => id) : [item.id],
+	);
 	return new Set(ids).size < ids.length;
+}
+
+/** Counts the `files` whose movie, episode or track already has a file, which the import deletes. */
+export function countReplacingFiles(files: MatchedImportCandidate[]): number {
+	return files.filter(({ match: { item, entries } }) =>
+		entries.length > 0
+			? entries.some(({ file }) => file)
+			: Boolean(item.fileCount),
+	).length;
 }

@@ -1,4 +1,5 @@
 import {
+	countReplacingFiles,
 	hasDuplicateMatch,
 	type LibraryQueueItem,
 	type MatchedImportCandidate,
@@ -137,12 +138,22 @@ export function useImportFilesAction(
 	files: MatchedImportCandidate[],
 	onSuccess: () => void,
 ): Action {
+	const replacingCount = countReplacingFiles(files);
 	return useServiceAction({
 		connectionId,
 		key: ["import", downloadId],
 		label: t("library.import.submit", { count: files.length }),
 		icon: DownloadIcon,
 		isDisabled: files.length === 0 || hasDuplicateMatch(files),
+		getConfirmation: () =>
+			replacingCount > 0
+				? {
+						title: t("library.import.replaceTitle", { count: replacingCount }),
+						message: t("library.import.replaceMessage"),
+						verb: t("library.import.replaceVerb"),
+						isDestructive: true,
+					}
+				: undefined,
 		async mutate({ getCapability, runtime }) {
 			const { isComplete } = await getCapability("library").importFiles(
 				downloadId,

@@ -105,6 +105,7 @@ export const importMatchSchema = v.pipe(
 				id: track.id,
 				number: track.absoluteTrackNumber,
 				title: track.title,
+				file: track.hasFile ? {} : undefined,
 			})),
 			albumReleaseId: albumReleaseId?.toString(),
 		}),

@@ -128,6 +128,19 @@ export const subjectSchema = v.pipe(
 );
 
 export const importMatchSchema = v.pipe(
-	v.object({ movie: v.object({ id: idSchema, title: v.string() }) }),
-	v.transform(({ movie }): ImportMatch => ({ item: movie, entries: [] })),
+	v.object({
+		movie: v.object({
+			id: idSchema,
+			title: v.string(),
+			hasFile: flagSchema,
+			movieFileId: positiveNumber,
+		}),
+	}),
+	v.transform(
+		({ movie: { id, title, hasFile, movieFileId } }): ImportMatch => ({
+			// A nested movie can lack `hasFile`, which is nullable.
+			item: { id, title, fileCount: hasFile || movieFileId ? 1 : 0 },
+			entries: [],
+		}),
+	),
 );
