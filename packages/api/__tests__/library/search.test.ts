@@ -6,6 +6,8 @@ import {
 	stubRoute,
 } from "../../../../test/support/library-manager";
 
+import { createTestClient } from "../../../../test/support/test-client";
+
 const item = { itemId: "1" };
 const season = { itemId: "1", groupId: "1" };
 const episode = { itemId: "1", groupId: "1", entryId: "10102" };
@@ -114,6 +116,17 @@ describe("release failures", () => {
 		await expect(library.grabRelease(release.id, season)).rejects.toMatchObject(
 			{ code: "rejected", reason: "expired" },
 		);
+	});
+
+	it("treats another client's result as expired", async () => {
+		const { fake, library } = await startLibraryManager(libraryFakes.sonarr);
+		const release = getRow(await library.searchReleases(season));
+		const nextLibrary = createTestClient(fake).library;
+		await nextLibrary.searchReleases(episode);
+
+		await expect(
+			nextLibrary.grabRelease(release.id, season),
+		).rejects.toMatchObject({ reason: "expired" });
 	});
 
 	it("distinguishes an unmatched season release from an expired one", async () => {

@@ -19,19 +19,22 @@ export function createReleaseGrabber(
 	http: Pick<HttpClient, "write">,
 	path: string,
 ) {
-	const grabKeys = new Map<number, GrabKey>();
+	const grabKeys = new Map<string, GrabKey>();
+	// Saving a connection replaces its client, and an old result's id must not name a new result.
+	const idPrefix = Math.random().toString(36).slice(2);
 	let releaseCount = 0;
 	return {
 		/** Returns the id that `grabRelease` takes. */
 		registerRelease({ guid, indexerId }: GrabKey): string {
 			releaseCount++;
-			grabKeys.set(releaseCount, { guid, indexerId });
-			grabKeys.delete(releaseCount - MAX_RELEASE_COUNT);
-			return String(releaseCount);
+			const releaseId = `${idPrefix}-${releaseCount}`;
+			grabKeys.set(releaseId, { guid, indexerId });
+			grabKeys.delete(`${idPrefix}-${releaseCount - MAX_RELEASE_COUNT}`);
+			return releaseId;
 		},
 		/** `fields` are added to the request body. */
 		async grabRelease(releaseId: string, fields?: object): Promise<void> {
-			const grabKey = grabKeys.get(Number(releaseId));
+			const grabKey = grabKeys.get(releaseId);
 			if (!grabKey) {
 				throw new ServiceError("rejected", { reason: "expired" });
 			}
