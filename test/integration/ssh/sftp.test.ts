@@ -245,3 +245,20 @@ describe("directories", () => {
 		expect(existsSync(keptPath)).toBe(true);
 	});
 });
+
+it("keeps the target of a link that has replaced a deleted directory", async ({
+	client,
+	directory,
+}) => {
+	const keptPath = createFile(directory);
+	const path = join(directory, "listed-as-directory");
+	symlinkSync(directory, path);
+
+	await client.files.deleteEntry({
+		path,
+		isDirectory: true,
+		isSymbolicLink: false,
+	});
+
+	expect(existsSync(keptPath)).toBe(true);
+});

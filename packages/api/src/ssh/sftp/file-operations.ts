@@ -5,7 +5,7 @@ import { runAbortable } from "../../abort";
 import type { ReadOptions } from "../../http/service-request";
 import { assertPathUnused } from "./attributes";
 import { downloadFile } from "./download";
-import { isValidFileName, joinRemotePath } from "./remote-path";
+import { getParentPath, isValidFileName, joinRemotePath } from "./remote-path";
 import type { DirectoryEntry, SftpChannel } from "./sftp-channel";
 import type { ByteSink, ByteSource, TransferOptions } from "./transfer";
 import { type UploadOptions, uploadFile } from "./upload";
@@ -89,6 +89,19 @@ async function listDirectory(
 	};
 }
 
+/** Reads the parent again, because following a link that has replaced `path` would empty its target. */
+async function isRealDirectory(
+	sftp: SftpChannel,
+	path: string,
+): Promise<boolean> {
+	const parentPath = getParentPath(path);
+	const siblings = await readValidEntries(sftp, parentPath);
+	return siblings.some(
+		({ name, type }) =>
+			type === "directory" && joinRemotePath(parentPath, name) === path,
+	);
+}
+
 async function deleteRecursively(
 	sftp: SftpChannel,
 	path: string,
@@ -121,9 +134,9 @@ export function createFileOperations(
 			await assertPathUnused(sftp, targetPath);
 			await sftp.renameEntry(sourcePath, targetPath);
 		},
-		async deleteEntry({ path, isDirectory, isSymbolicLink }) {
+		async deleteEntry({ path, isDirectory }) {
 			const sftp = await getChannel();
-			await (isDirectory && !isSymbolicLink
+			await (isDirectory && (await isRealDirectory(sftp, path))
 				? deleteRecursively(sftp, path)
 				: sftp.deleteFile(path));
 		},
