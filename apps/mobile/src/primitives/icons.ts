@@ -1,9 +1,10 @@
-// Icons are named by meaning, so a screen does not depend on the glyph.
+// Icons are named by meaning. Each distinct glyph adds about 7 kB to the bundle.
 
 export { default as ActivityIcon } from "iconsax-react-nativejs/dist/esm/Activity";
-export { default as AddIcon } from "iconsax-react-nativejs/dist/esm/Add";
-export { default as AddCircleIcon } from "iconsax-react-nativejs/dist/esm/AddCircle";
-export { default as PageIcon } from "iconsax-react-nativejs/dist/esm/Additem";
+export {
+	default as AddIcon,
+	default as AddCircleIcon,
+} from "iconsax-react-nativejs/dist/esm/Add";
 export { default as TorrentIcon } from "iconsax-react-nativejs/dist/esm/ArrangeVerticalSquare";
 export {
 	default as DescendingIcon,
@@ -26,10 +27,14 @@ export { default as CalendarIcon } from "iconsax-react-nativejs/dist/esm/Calenda
 export {
 	default as ServicesIcon,
 	default as GridIcon,
+	default as OverviewIcon,
 } from "iconsax-react-nativejs/dist/esm/Category";
 export { default as ChartIcon } from "iconsax-react-nativejs/dist/esm/Chart2";
 export { default as PasteIcon } from "iconsax-react-nativejs/dist/esm/ClipboardText";
-export { default as ClockIcon } from "iconsax-react-nativejs/dist/esm/Clock";
+export {
+	default as ClockIcon,
+	default as HistoryIcon,
+} from "iconsax-react-nativejs/dist/esm/Clock";
 export {
 	default as CloseIcon,
 	default as DeclineIcon,
@@ -37,18 +42,24 @@ export {
 export { default as OfflineIcon } from "iconsax-react-nativejs/dist/esm/CloudCross";
 export { default as TerminalIcon } from "iconsax-react-nativejs/dist/esm/Code1";
 export { default as TranscodeIcon } from "iconsax-react-nativejs/dist/esm/Convertshape";
-export { default as CopyIcon } from "iconsax-react-nativejs/dist/esm/Copy";
+export {
+	default as PageIcon,
+	default as CopyIcon,
+} from "iconsax-react-nativejs/dist/esm/Copy";
 export { default as CpuIcon } from "iconsax-react-nativejs/dist/esm/Cpu";
-export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Danger";
+export {
+	default as ErrorIcon,
+	default as UntrustedIcon,
+} from "iconsax-react-nativejs/dist/esm/Danger";
 export { default as RequestIcon } from "iconsax-react-nativejs/dist/esm/DirectInbox";
-export { default as FileIcon } from "iconsax-react-nativejs/dist/esm/Document";
-export { default as UsenetIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
-export { default as LogsIcon } from "iconsax-react-nativejs/dist/esm/DocumentText";
+export {
+	default as FileIcon,
+	default as LogsIcon,
+} from "iconsax-react-nativejs/dist/esm/DocumentText";
 export { default as UploadIcon } from "iconsax-react-nativejs/dist/esm/DocumentUpload";
 export { default as DiskIcon } from "iconsax-react-nativejs/dist/esm/Driver";
 export { default as ServerIcon } from "iconsax-react-nativejs/dist/esm/Driver2";
 export { default as EditIcon } from "iconsax-react-nativejs/dist/esm/Edit2";
-export { default as OverviewIcon } from "iconsax-react-nativejs/dist/esm/Element4";
 export { default as ExternalLinkIcon } from "iconsax-react-nativejs/dist/esm/ExportSquare";
 export {
 	default as ShowIcon,
@@ -75,19 +86,21 @@ export {
 	default as FingerprintIcon,
 	default as KeyIcon,
 	default as UnlockIcon,
+	default as SignInIcon,
 } from "iconsax-react-nativejs/dist/esm/Key";
 export { default as KeyboardIcon } from "iconsax-react-nativejs/dist/esm/Keyboard";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as LockIcon } from "iconsax-react-nativejs/dist/esm/Lock";
-export { default as SignInIcon } from "iconsax-react-nativejs/dist/esm/Login";
 export { default as ResizeIcon } from "iconsax-react-nativejs/dist/esm/Maximize4";
 export { default as DecreaseIcon } from "iconsax-react-nativejs/dist/esm/Minus";
 export {
 	default as VirtualMachineIcon,
 	default as SeriesIcon,
 } from "iconsax-react-nativejs/dist/esm/Monitor";
-export { default as MenuIcon } from "iconsax-react-nativejs/dist/esm/More";
-export { default as MoreIcon } from "iconsax-react-nativejs/dist/esm/MoreCircle";
+export {
+	default as MenuIcon,
+	default as MoreIcon,
+} from "iconsax-react-nativejs/dist/esm/More";
 export {
 	default as MusicIcon,
 	default as AlbumIcon,
@@ -98,18 +111,24 @@ export { default as PlayIcon } from "iconsax-react-nativejs/dist/esm/Play";
 export { default as StreamIcon } from "iconsax-react-nativejs/dist/esm/PlayCircle";
 export { default as UserIcon } from "iconsax-react-nativejs/dist/esm/Profile";
 export { default as IndexerIcon } from "iconsax-react-nativejs/dist/esm/Radar";
-export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/ReceiveSquare";
-export { default as RefreshIcon } from "iconsax-react-nativejs/dist/esm/Refresh2";
-export { default as RestartIcon } from "iconsax-react-nativejs/dist/esm/RotateRight";
-export { default as ListIcon } from "iconsax-react-nativejs/dist/esm/RowVertical";
+export {
+	default as UsenetIcon,
+	default as DownloadIcon,
+} from "iconsax-react-nativejs/dist/esm/ReceiveSquare";
+export {
+	default as RefreshIcon,
+	default as RestartIcon,
+} from "iconsax-react-nativejs/dist/esm/Refresh2";
+export {
+	default as ListIcon,
+	default as ColumnIcon,
+} from "iconsax-react-nativejs/dist/esm/RowVertical";
 export { default as QrCodeIcon } from "iconsax-react-nativejs/dist/esm/ScanBarcode";
 export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNormal1";
 export { default as ManualSearchIcon } from "iconsax-react-nativejs/dist/esm/SearchStatus";
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting2";
 export { default as ShareIcon } from "iconsax-react-nativejs/dist/esm/Share";
-export { default as UntrustedIcon } from "iconsax-react-nativejs/dist/esm/ShieldCross";
 export { default as ShieldIcon } from "iconsax-react-nativejs/dist/esm/ShieldTick";
-export { default as ColumnIcon } from "iconsax-react-nativejs/dist/esm/SliderHorizontal";
 export { default as FontSizeIcon } from "iconsax-react-nativejs/dist/esm/Smallcaps";
 export { default as SpeedIcon } from "iconsax-react-nativejs/dist/esm/Speedometer";
 export { default as QualityIcon } from "iconsax-react-nativejs/dist/esm/Star1";
@@ -126,10 +145,11 @@ export {
 } from "iconsax-react-nativejs/dist/esm/TickCircle";
 export { default as InviteIcon } from "iconsax-react-nativejs/dist/esm/Ticket";
 export { default as CheckedIcon } from "iconsax-react-nativejs/dist/esm/TickSquare";
-export { default as HistoryIcon } from "iconsax-react-nativejs/dist/esm/Timer1";
 export { default as DeleteIcon } from "iconsax-react-nativejs/dist/esm/Trash";
 export { default as GrowthIcon } from "iconsax-react-nativejs/dist/esm/TrendUp";
-export { default as MovieIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
-export { default as LibraryIcon } from "iconsax-react-nativejs/dist/esm/VideoSquare";
+export {
+	default as MovieIcon,
+	default as LibraryIcon,
+} from "iconsax-react-nativejs/dist/esm/VideoPlay";
 export { default as WarningIcon } from "iconsax-react-nativejs/dist/esm/Warning2";
 export { default as WifiIcon } from "iconsax-react-nativejs/dist/esm/Wifi";
