@@ -120,6 +120,13 @@ it.each([
 		}),
 	],
 	[
+		"invalidField: connections.0.name",
+		(file) => ({
+			...file,
+			connections: [{ ...file.connections[0], name: " " }],
+		}),
+	],
+	[
 		"invalidField: connections.1.primaryUrl",
 		(file) => ({
 			...file,

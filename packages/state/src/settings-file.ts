@@ -29,6 +29,7 @@ const settingsFileSchema = v.object({
 			...v.omit(connectionSchema, ["secretRef", "identityExemptHosts"]).entries,
 			// The id becomes part of storage keys.
 			id: v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/)),
+			name: v.pipe(v.string(), v.trim(), v.nonEmpty()),
 		}),
 	),
 	dashboard: dashboardSchema,
