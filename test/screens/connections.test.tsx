@@ -120,6 +120,34 @@ describe("editor", () => {
 		expect(await screen.findByText(expectedError)).toBeVisible();
 	});
 
+	it("says why Save stores nothing when a field is invalid", async () => {
+		await renderApp({ path: "/connections/new/sonarr" });
+
+		await pressButton("Save");
+
+		expect(await screen.findByText(/^Something is missing/)).toBeOnTheScreen();
+	});
+
+	it("keeps the identity exemption from a Test when the name is edited afterwards", async () => {
+		const sonarr = await startFake(createSonarrFake);
+		sonarr.intercept((request, response, next) =>
+			request.path === "/ping" ? response.sendStatus(403) : next(),
+		);
+		const { runtime } = await renderApp({ path: "/connections/new/sonarr" });
+		await enterText("Primary URL", sonarr.url);
+		await enterText("API key", sonarr.credentials.apiKey);
+		await pressButton("Test");
+		await screen.findByText(/^Connected/);
+
+		await enterText("Name", "Series");
+		await pressButton("Save");
+		await screen.findByRole("button", { name: "Services" });
+
+		expect(runtime.store.get(connectionsAtom)[0].identityExemptHosts).toEqual([
+			"primary",
+		]);
+	});
+
 	it("adds the current Wi-Fi name", async () => {
 		await renderApp({ path: "/connections/new/sonarr" });
 
@@ -190,6 +218,19 @@ describe("connection list", () => {
 			"Sonarr",
 			"Radarr",
 		]);
+	});
+
+	it("shows why a connection fails", async () => {
+		const sonarr = await startFake(createSonarrFake);
+
+		await renderApp({
+			services: [
+				{ ...sonarr, credentials: { authType: "apiKey", apiKey: "wrong-key" } },
+			],
+			path: "/connections",
+		});
+
+		expect(await screen.findByText(/^Check API key/)).toBeVisible();
 	});
 
 	it("disables a connection", async () => {

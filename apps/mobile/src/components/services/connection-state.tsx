@@ -3,6 +3,8 @@ import { getHealthAtom } from "@palmrack/state";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StatusBadge } from "../../primitives/badge";
+import { Text } from "../../primitives/text";
+import { describeFailure } from "../../runtime/describe-error";
 import type { Tone } from "../../theme/colors";
 
 const stateTones = {
@@ -52,4 +54,18 @@ export function ConnectionStateBadge({
 	connection: Connection;
 }) {
 	return <StatusBadge {...useConnectionState(connection)} />;
+}
+
+/** Renders nothing unless the connection is enabled and its latest host selection failed. */
+export function ConnectionFailureText({
+	connection,
+}: {
+	connection: Connection;
+}) {
+	const { lastError } = useAtomValue(getHealthAtom(connection.id));
+	return connection.enabled && lastError ? (
+		<Text variant="caption" tone="secondary" numberOfLines={4}>
+			{describeFailure(lastError, connection.authType)}
+		</Text>
+	) : null;
 }

@@ -17,7 +17,10 @@ import { EmptyState } from "../../components/empty-state";
 import { DragHandle, ReorderList } from "../../components/reorder-list";
 import { Row } from "../../components/row";
 import { Screen } from "../../components/screen/screen";
-import { ConnectionStateBadge } from "../../components/services/connection-state";
+import {
+	ConnectionFailureText,
+	ConnectionStateBadge,
+} from "../../components/services/connection-state";
 import { ServiceGlyph } from "../../components/services/service-glyph";
 import type { ConnectionProps } from "../../components/services/service-tab";
 import { ContextMenu } from "../../components/sheet/context-menu";
@@ -66,6 +69,7 @@ function ConnectionRow({ connection, moveActions }: ConnectionRowProps) {
 			<HStack>
 				<ConnectionStateBadge connection={connection} />
 			</HStack>
+			<ConnectionFailureText connection={connection} />
 		</Row>
 	);
 }

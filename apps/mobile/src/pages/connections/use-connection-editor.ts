@@ -12,6 +12,7 @@ import { useConnectionTest } from "../../actions/use-connection-test";
 import { useLocalAction } from "../../actions/use-local-action";
 import { createResolver } from "../../components/form/create-resolver";
 import { SuccessIcon, TestIcon } from "../../primitives/icons";
+import { showErrorToast } from "../../primitives/toast";
 import {
 	type ConnectionInput,
 	saveConnection,
@@ -27,11 +28,25 @@ import {
 } from "./connection-form";
 import { createConnectionFormSchema } from "./connection-form-schema";
 
-/** Adds what a Test of the same values has shown about each host. */
+interface CompletedTest {
+	input: ConnectionInput;
+	results: HostTestResult[];
+}
+
+/** Adds what `lastTest` has shown about each host whose address is unchanged since. */
 function applyTestResults(
 	{ draft, secrets }: ConnectionInput,
-	results: HostTestResult[],
+	lastTest: CompletedTest | undefined,
 ): ConnectionInput {
+	if (!lastTest) {
+		return { draft, secrets };
+	}
+	const results = lastTest.results.filter(
+		({ host }) => lastTest.input.draft[`${host}Url`] === draft[`${host}Url`],
+	);
+	const isTestedPassword =
+		usesPassword(secrets.credentials.authType) &&
+		isEqual(secrets, lastTest.input.secrets);
 	const exemptHosts = results
 		.filter((result) => result.isOk && result.isIdentityExempt)
 		.map(({ host }) => host);
@@ -46,9 +61,7 @@ function applyTestResults(
 			identityExemptHosts: union(draft.identityExemptHosts, exemptHosts),
 		},
 		secrets,
-		rejectedHosts: usesPassword(secrets.credentials.authType)
-			? rejectingHosts
-			: [],
+		rejectedHosts: isTestedPassword ? rejectingHosts : [],
 	};
 }
 
@@ -108,6 +121,8 @@ export function useConnectionEditor(
 		useFormState({ control: form.control }).isDirty,
 	);
 	const { acceptedHostKey, runTest } = useConnectionTest();
+	// An edit hides `testResults`, but Save still needs `lastTest`.
+	const [lastTest, setLastTest] = useState<CompletedTest>();
 	const [testResults, setTestResults] = useState<HostTestResult[]>([]);
 	useEffect(
 		() =>
@@ -122,6 +137,9 @@ export function useConnectionEditor(
 		liftDiscardGuard();
 		leaveAction.run();
 	};
+	// The invalid field can be off screen, and only a text field scrolls into view.
+	const showInvalidToast = () =>
+		showErrorToast(t("editor.errors.invalidFields"));
 	const testAction = useLocalAction({
 		label: t("editor.test"),
 		icon: TestIcon,
@@ -131,10 +149,11 @@ export function useConnectionEditor(
 				setTestResults([]);
 				const input = toConnectionInput(target, values);
 				const results = await runTest(input);
+				setLastTest({ input, results });
 				if (isEqual(input, toConnectionInput(target, form.getValues()))) {
 					setTestResults(results);
 				}
-			})(),
+			}, showInvalidToast)(),
 	});
 	const saveAction = useLocalAction({
 		label: t("common.save"),
@@ -142,14 +161,14 @@ export function useConnectionEditor(
 		perform: (runtime) =>
 			form.handleSubmit(async (values) => {
 				await saveConnection(runtime, {
-					...applyTestResults(toConnectionInput(target, values), testResults),
+					...applyTestResults(toConnectionInput(target, values), lastTest),
 					acceptedHostKey,
 				});
 				if (!target.stored && !isFromDiscovery) {
 					store.set(discoveryOfferAtom, target.id);
 				}
 				leaveEditor();
-			})(),
+			}, showInvalidToast)(),
 	});
 	return { form, testResults, testAction, saveAction, leaveEditor };
 }
