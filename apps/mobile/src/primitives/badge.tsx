@@ -1,3 +1,4 @@
+import { createContext, use, useEffect } from "react";
 import { View } from "react-native";
 import { Badge as PaperBadge } from "react-native-paper";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
@@ -27,9 +28,19 @@ export function StatusBadge({
 	);
 }
 
+/** Receives the count of the `CountBadge` inside a control, whose own label hides the badge from screen readers. */
+export const BadgeCountListenerContext = createContext<
+	((count: number | undefined) => void) | undefined
+>(undefined);
+
 /** A number on a tab. It is hidden at zero. */
 export function CountBadge({ count }: { count: number | undefined }) {
 	const { colors } = useUnistyles().theme;
+	const onCountChange = use(BadgeCountListenerContext);
+	useEffect(() => {
+		onCountChange?.(count);
+		return () => onCountChange?.(undefined);
+	}, [count, onCountChange]);
 	if (!count) {
 		return null;
 	}

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon, type IconGlyph } from "../../primitives/icon";
-import { Pressable } from "../../primitives/pressable";
 import { Text } from "../../primitives/text";
 import { BottomBar } from "./bottom-bar";
+import { TabButton } from "./tab-button";
 
 export interface TabBarItem {
 	id: string;
@@ -27,9 +27,8 @@ export function TabBar({ items, selectedId, onSelect }: TabBarProps) {
 					const isSelected = id === selectedId;
 					const tone = isSelected ? "accent" : "secondary";
 					return (
-						<Pressable
+						<TabButton
 							key={id}
-							role="tab"
 							aria-label={label}
 							aria-selected={isSelected}
 							onPress={() => onSelect(id)}
@@ -45,7 +44,7 @@ export function TabBar({ items, selectedId, onSelect }: TabBarProps) {
 								{label}
 							</Text>
 							<View style={styles.badge}>{badge}</View>
-						</Pressable>
+						</TabButton>
 					);
 				})}
 			</View>

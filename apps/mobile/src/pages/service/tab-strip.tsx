@@ -1,7 +1,7 @@
 import { ScrollView } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { TabBarProps } from "../../components/screen/tab-bar";
-import { Pressable } from "../../primitives/pressable";
+import { TabButton } from "../../components/screen/tab-button";
 import { VStack } from "../../primitives/stack";
 import { Text } from "../../primitives/text";
 import { spacing } from "../../theme/tokens";
@@ -19,9 +19,8 @@ export function TabStrip({ items, selectedId, onSelect }: TabBarProps) {
 			}}
 		>
 			{items.map(({ id, label, badge }) => (
-				<Pressable
+				<TabButton
 					key={id}
-					role="tab"
 					aria-label={label}
 					aria-selected={id === selectedId}
 					onPress={() => onSelect(id)}
@@ -34,7 +33,7 @@ export function TabStrip({ items, selectedId, onSelect }: TabBarProps) {
 						{label}
 					</Text>
 					{badge && <VStack>{badge}</VStack>}
-				</Pressable>
+				</TabButton>
 			))}
 		</ScrollView>
 	);
