@@ -21,6 +21,7 @@ import {
 	getServerRequest,
 	openRequests,
 } from "../support/request-screens";
+import { CELLULAR_NETWORK } from "../support/test-client";
 import { startFake } from "../support/test-server";
 import {
 	answerConfirmation,
@@ -248,4 +249,32 @@ describe("list", () => {
 			}),
 		).toBeEnabled();
 	});
+});
+
+it("gives a tab its badge count as the accessibility value", async () => {
+	await openRequests(await startFake(createSeerrFake));
+
+	expect(
+		await screen.findByRole("tab", {
+			name: "Pending",
+			value: { text: "4" },
+		}),
+	).toBeVisible();
+});
+
+it("refetches a polled list that is still fresh when its connection recovers", async () => {
+	const seerr = await startFake(createSeerrFake);
+	const { dependencies } = await openRequests(seerr);
+	await screen.findAllByRole("button", { name: /^Approve/ });
+	seerr.intercept((request) => request.socket.destroy());
+	await act(() => dependencies.networkMonitor.changeNetwork(CELLULAR_NETWORK));
+	await screen.findByText(/^Offline — updated/);
+	seerr.requests.length = 0;
+
+	seerr.intercept();
+	await act(() => dependencies.networkMonitor.changeNetwork(CELLULAR_NETWORK));
+
+	await waitFor(() =>
+		expect(seerr.requests.map(({ path }) => path)).toContain("/api/v1/request"),
+	);
 });

@@ -114,7 +114,10 @@ function subscribeToDevice(runtime: AppRuntime): () => void {
 	};
 }
 
-/** Refetches what is visible and stale when the connection comes back online. */
+/**
+ * Refetches what is visible and stale when the connection comes back online. A polled
+ * resource is refetched even when fresh, because only a fetch restarts its interval.
+ */
 function subscribeToRecovery(
 	{ store, queryClient }: AppRuntime,
 	connectionId: string,
@@ -123,7 +126,11 @@ function subscribeToRecovery(
 	return store.sub(isOfflineAtom, () => {
 		if (!store.get(isOfflineAtom)) {
 			void queryClient.refetchQueries(
-				{ queryKey: [connectionId], type: "active", stale: true },
+				{
+					queryKey: [connectionId],
+					type: "active",
+					predicate: (query) => query.meta?.isPolled || query.isStale(),
+				},
 				{ cancelRefetch: false },
 			);
 		}

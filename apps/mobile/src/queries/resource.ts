@@ -80,7 +80,7 @@ export function getCacheOptions<Data>(
 	const isPolled = refresh !== "library" && refresh !== "manual";
 	return {
 		queryKey: getQueryKey(resource),
-		meta: { connectionId, snapshotName },
+		meta: { connectionId, isPolled, snapshotName },
 		initialData: () => readSnapshot()?.data,
 		initialDataUpdatedAt: () => readSnapshot()?.fetchedAt,
 		staleTime: () => getMaxAgeMs(runtime, refresh),
@@ -127,16 +127,21 @@ export function updateResourceData<Data>(
 ): void {
 	const { queryClient } = runtime;
 	// Building the query loads its snapshot, if no screen has done so yet.
-	const { state, queryKey } = queryClient
+	const query = queryClient
 		.getQueryCache()
 		.build(
 			queryClient,
 			queryClient.defaultQueryOptions(getQueryOptions(runtime, resource)),
 		);
-	if (state.data !== undefined) {
-		queryClient.setQueryData(queryKey, update(state.data), {
-			updatedAt: state.dataUpdatedAt,
+	const { data, dataUpdatedAt, isInvalidated } = query.state;
+	if (data !== undefined) {
+		queryClient.setQueryData(query.queryKey, update(data), {
+			updatedAt: dataUpdatedAt,
 		});
+	}
+	// `setQueryData` clears `isInvalidated`, which would drop a refetch that is due.
+	if (isInvalidated) {
+		query.invalidate();
 	}
 }
 

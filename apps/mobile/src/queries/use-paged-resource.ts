@@ -82,6 +82,9 @@ export function createPagedOptimisticUpdate<Item, Cursor>(
 			runtime.queryClient.setQueryData<Pages<Item, Cursor>>(
 				queryKey,
 				(data) => data && { ...data, pages: data.pages.map(apply) },
+				{
+					updatedAt: runtime.queryClient.getQueryState(queryKey)?.dataUpdatedAt,
+				},
 			);
 			await invalidateResource(runtime, resource);
 		},
@@ -116,7 +119,17 @@ export function usePagedResource<Item extends { id: string }, Cursor>(
 		enabled: isEnabled,
 		subscribed: useIsVisible(),
 	});
-	const { hasNextPage, fetchNextPage, isFetchingNextPage } = query;
+	const { hasNextPage, fetchNextPage, isFetchingNextPage, refetch } = query;
+	const loadNextPage = async () => {
+		// `fetchNextPage` would cancel a refetch in flight, and mark the earlier pages as fresh.
+		if (
+			runtime.queryClient.getQueryState(cacheOptions.queryKey)?.fetchStatus ===
+			"fetching"
+		) {
+			await refetch({ cancelRefetch: false });
+		}
+		await fetchNextPage({ cancelRefetch: false });
+	};
 	return {
 		...toResourceState(
 			runtime,
@@ -127,7 +140,7 @@ export function usePagedResource<Item extends { id: string }, Cursor>(
 		isLoadingMore: isFetchingNextPage,
 		loadMore() {
 			if (hasNextPage && !isFetchingNextPage) {
-				void fetchNextPage();
+				void loadNextPage();
 			}
 		},
 	};

@@ -6,6 +6,7 @@ declare module "@tanstack/react-query" {
 	interface Register {
 		queryMeta: {
 			connectionId: string;
+			isPolled?: boolean;
 			/** Set on a query whose data is stored as a snapshot. */
 			snapshotName?: string;
 			toSnapshot?(data: unknown): unknown;
