@@ -62,7 +62,7 @@ function PresentedSheet({ sheet }: { sheet: OpenSheet }) {
 			accessibilityViewIsModal={!isClosing}
 			aria-hidden={isClosing}
 			onAccessibilityEscape={dismissSheet}
-			style={StyleSheet.absoluteFillObject}
+			style={[StyleSheet.absoluteFillObject, isClosing && styles.closing]}
 		>
 			{!isClosing && <Scrim onDismiss={dismissSheet} />}
 			<BottomSheet
@@ -101,6 +101,8 @@ export function SheetHost() {
 }
 
 const styles = StyleSheet.create((theme) => ({
+	// The second tap of a double tap would repeat the action that closed the sheet.
+	closing: { pointerEvents: "box-only" },
 	background: {
 		...StyleSheet.absoluteFillObject,
 		overflow: "hidden",
