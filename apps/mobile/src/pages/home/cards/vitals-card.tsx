@@ -101,7 +101,9 @@ function NasVitalsCard({ connection, size }: CardProps) {
 				<>
 					<Gauges
 						vitals={latest}
-						storageFraction={array && array.usedBytes / array.totalBytes}
+						storageFraction={
+							array?.totalBytes ? array.usedBytes / array.totalBytes : undefined
+						}
 						size={size}
 					/>
 					{size === "large" && array && (
