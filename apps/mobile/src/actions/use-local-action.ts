@@ -36,5 +36,13 @@ export function useLocalAction<Input = void>({
 			showErrorToast(describeError(error));
 		},
 	});
-	return { ...action, isPending, run: (input) => mutate(input) };
+	return {
+		...action,
+		isPending,
+		run(input) {
+			if (!isPending) {
+				mutate(input);
+			}
+		},
+	};
 }
