@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { DEV_LOGIN } from "./environment";
 import { startFakeAccountService, startFakeServices } from "./fake-services";
 import { startMetro } from "./metro";
+import { HOST_NAME } from "./stand-ins/ssh/host-state";
 import { startWebhookInbox } from "./webhook-inbox";
 
 const FIRST_FAKE_PORT = 18700;
@@ -36,6 +37,7 @@ async function startDevelopment(): Promise<void> {
 	console.log(`
 Fake services (username "${DEV_LOGIN.username}"; key, token or password "${DEV_LOGIN.secret}"):
 ${services.map(({ kind, url }) => `  ${kind.padEnd(14)}${url}`).join("\n")}
+  ${"ssh".padEnd(14)}ssh://${HOST_NAME}:22
   ${"alert relay".padEnd(14)}${relayUrl}
 
 Browser preview:  http://localhost:${values.port}
