@@ -5,10 +5,9 @@ import {
 	formatPercent,
 	formatSpeed,
 } from "@palmrack/utils";
-import { ticks as computeTicks, nice } from "d3-array";
 import { clamp } from "es-toolkit";
 
-const TARGET_TICK_COUNT = 3;
+const MAX_INTERVAL_COUNT = 4;
 
 interface UnitRules {
 	format(value: number): string;
@@ -43,6 +42,14 @@ export function formatChartValue(value: number, unit: ChartUnit): string {
 	return UNIT_RULES[unit].format(value);
 }
 
+/** Returns the smallest of 1, 2 or 5 times a power of ten that is at least `minStep`. */
+function computeTickStep(minStep: number): number {
+	const magnitude = 10 ** Math.floor(Math.log10(minStep));
+	const multiplier =
+		[1, 2, 5].find((candidate) => candidate * magnitude >= minStep) ?? 10;
+	return multiplier * magnitude;
+}
+
 /** Returns evenly spaced ticks from 0 that are round in the displayed unit. `maxValue` is the last. */
 export function computeValueAxis(values: number[], unit: ChartUnit) {
 	const { minAxisValue, isBinary } = UNIT_RULES[unit];
@@ -53,9 +60,11 @@ export function computeValueAxis(values: number[], unit: ChartUnit) {
 	const divisor = isBinary
 		? 1024 ** Math.floor(Math.log2(largestValue) / 10)
 		: 1;
-	const [start, stop] = nice(0, largestValue / divisor, TARGET_TICK_COUNT);
-	const ticks = computeTicks(start, stop, TARGET_TICK_COUNT).map(
-		(tick) => tick * divisor,
+	const step =
+		computeTickStep(largestValue / divisor / MAX_INTERVAL_COUNT) * divisor;
+	const ticks = Array.from(
+		{ length: Math.ceil(largestValue / step) + 1 },
+		(_, index) => index * step,
 	);
 	return { ticks, maxValue: Math.max(...ticks) };
 }
