@@ -41,6 +41,7 @@ export interface MediaSession extends Playback {
 	/** Undefined imitates a Plex player that has only a session key. */
 	id?: string;
 	sessionKey: number;
+	playerId: string;
 	isPaused: boolean;
 	positionSeconds: number;
 	bitsPerSecond: number;
@@ -76,6 +77,7 @@ function createSessions(
 			...profile,
 			id: hashSeed(seed, 32),
 			sessionKey: 41 + index,
+			playerId: hashSeed(`${seed}:player`, 24),
 			item,
 			userName: getCyclicItem(viewerNames, offset + index),
 			playerName: getCyclicItem(PLAYER_NAMES, offset + index),

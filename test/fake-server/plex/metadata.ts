@@ -83,6 +83,7 @@ export function toSessionMetadata(session: MediaSession) {
 		viewOffset: session.positionSeconds * 1000,
 		User: { id: "1", title: session.userName },
 		Player: {
+			machineIdentifier: session.playerId,
 			title: session.playerName,
 			product: "Plex",
 			state: session.isPaused ? "paused" : "playing",

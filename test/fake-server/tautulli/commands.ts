@@ -80,6 +80,7 @@ function toSessionRow(session: MediaSession) {
 		...toPlayFields(session),
 		session_id: session.id ?? "",
 		session_key: session.sessionKey,
+		machine_id: session.playerId,
 		state: session.isPaused ? "paused" : "playing",
 		view_offset: session.positionSeconds * 1000,
 		duration: session.item.durationSeconds * 1000 || "",

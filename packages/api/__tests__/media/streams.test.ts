@@ -196,3 +196,18 @@ describe("a stream that two services report", () => {
 		},
 	);
 });
+
+it("gives different ids to two Plex servers' streams that share a session key", async () => {
+	const firstPlex = await startFake(mediaFakes.plex);
+	const secondPlex = await startFake(mediaFakes.plex);
+	const session = {
+		...getSession(firstPlex.state, "transcode"),
+		id: undefined,
+	};
+	firstPlex.state.sessions = [{ ...session, playerId: "television" }];
+	secondPlex.state.sessions = [{ ...session, playerId: "tablet" }];
+
+	expect(await listStreamIds(firstPlex)).not.toEqual(
+		await listStreamIds(secondPlex),
+	);
+});

@@ -17,13 +17,17 @@ export function toStreamProgress(
 	};
 }
 
-/** Some Plex players have no session id. Plex and Tautulli then still agree on the session key. */
+/**
+ * Some Plex players have no session id. Plex and Tautulli then still agree on
+ * `sessionKey`, which each server counts from 1, and on `playerId`.
+ */
 export function toPlexStreamIdentity(
 	sessionId: string | undefined,
 	sessionKey: string | number,
+	playerId = "",
 ): Pick<Stream, "id" | "canStop"> {
 	return {
-		id: sessionId ?? `session-key-${sessionKey}`,
+		id: sessionId ?? `${playerId}/${sessionKey}`,
 		canStop: sessionId !== undefined,
 	};
 }

@@ -20,6 +20,7 @@ const sessionSchema = v.object({
 	User: lenient(v.object({ title: optionalUserName })),
 	Player: lenient(
 		v.object({
+			machineIdentifier: optionalText,
 			title: optionalText,
 			product: optionalText,
 			state: optionalText,
@@ -46,7 +47,11 @@ function toPlayMethod({ TranscodeSession }: SessionRow): PlayMethod {
 function toStream(row: SessionRow, index: number): Stream {
 	const kilobitsPerSecond = row.Session?.bandwidth;
 	return {
-		...toPlexStreamIdentity(row.Session?.id, row.sessionKey ?? index),
+		...toPlexStreamIdentity(
+			row.Session?.id,
+			row.sessionKey ?? index,
+			row.Player?.machineIdentifier,
+		),
 		...describeMetadata(row),
 		...toStreamProgress(row.viewOffset, row.duration, 1000),
 		userName: row.User?.title,

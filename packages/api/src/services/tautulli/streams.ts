@@ -14,6 +14,7 @@ const sessionSchema = v.object({
 	...playSchema.entries,
 	session_id: optionalText,
 	session_key: optionalText,
+	machine_id: optionalText,
 	state: optionalText,
 	view_offset: numberOrZero,
 	duration: numberOrZero,
@@ -26,7 +27,11 @@ function toStream(
 ): Stream {
 	const { playMethod = "directPlay", ...play } = describePlay(row);
 	return {
-		...toPlexStreamIdentity(row.session_id, row.session_key ?? index),
+		...toPlexStreamIdentity(
+			row.session_id,
+			row.session_key ?? index,
+			row.machine_id,
+		),
 		...play,
 		...toStreamProgress(row.view_offset, row.duration, 1000),
 		playMethod,
