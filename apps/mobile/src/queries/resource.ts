@@ -1,6 +1,6 @@
 import { preferencesAtom } from "@palmrack/state";
 import { queryOptions } from "@tanstack/react-query";
-import { once } from "es-toolkit";
+import { noop, once } from "es-toolkit";
 import { getIsOfflineAtom } from "../hooks/use-connections";
 import type { AppRuntime } from "../runtime/app-runtime";
 import {
@@ -119,7 +119,7 @@ export function invalidateResource(
 	return queryClient.invalidateQueries({ queryKey: getQueryKey(ref) });
 }
 
-/** Edits the cached data and its snapshot without a request, and without changing their age. */
+/** Edits the cached data and its snapshot without a request, and without changing their age. `update` must be idempotent. */
 export function updateResourceData<Data>(
 	runtime: AppRuntime,
 	resource: Resource<Data>,
@@ -133,16 +133,21 @@ export function updateResourceData<Data>(
 			queryClient,
 			queryClient.defaultQueryOptions(getQueryOptions(runtime, resource)),
 		);
-	const { data, dataUpdatedAt, isInvalidated } = query.state;
-	if (data !== undefined) {
-		queryClient.setQueryData(query.queryKey, update(data), {
-			updatedAt: dataUpdatedAt,
-		});
-	}
-	// `setQueryData` clears `isInvalidated`, which would drop a refetch that is due.
-	if (isInvalidated) {
-		query.invalidate();
-	}
+	const applyUpdate = () => {
+		const { data, dataUpdatedAt, isInvalidated } = query.state;
+		if (data !== undefined) {
+			queryClient.setQueryData(query.queryKey, update(data), {
+				updatedAt: dataUpdatedAt,
+			});
+		}
+		// `setQueryData` clears `isInvalidated`, which would drop a refetch that is due.
+		if (isInvalidated) {
+			query.invalidate();
+		}
+	};
+	applyUpdate();
+	// A response that is in flight can predate the change.
+	query.promise?.then(applyUpdate, noop);
 }
 
 /** A user's pull: refetches every visible resource of the connection, with one more login if needed. */
