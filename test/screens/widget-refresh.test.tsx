@@ -60,6 +60,22 @@ describe("background refresh", () => {
 		registerBackgroundRefresh(runtime, new WidgetUpdater(runtime)),
 	);
 
+	it("removes the snapshots that are over 90 days old", async () => {
+		for (const dayCount of [89, 91]) {
+			runtime.snapshots.write("sonarr", `${dayCount}-days`, {
+				data: [],
+				fetchedAt: Date.now() - dayCount * 86_400_000,
+			});
+		}
+		runtime.snapshots.flush();
+
+		await dependencies.backgroundScheduler.runTask();
+
+		expect(dependencies.snapshotStorage.getAllKeys()).toEqual([
+			"sonarr/89-days",
+		]);
+	});
+
 	it("fills all six widgets without a React tree", async () => {
 		await Promise.all(
 			[

@@ -7,6 +7,8 @@ const WRITE_INTERVAL_MS = 5_000;
 /** A polled queue of 2,000 torrents is then rewritten about twice a minute. */
 const REWRITE_CHARACTERS_PER_MS = 20;
 const MAX_REWRITE_DELAY_MS = 60_000;
+/** Each opened title has snapshots of its own, so the store would otherwise only grow. */
+const SNAPSHOT_EXPIRES_AFTER_MS = 90 * 24 * 60 * 60_000;
 export const SNAPSHOT_STALE_AFTER_MS = 30 * 60_000;
 
 const snapshotSchema = v.pipe(
@@ -56,11 +58,7 @@ export class SnapshotStore {
 	): CachedSnapshot<Data> | undefined {
 		const key = `${connectionId}/${resource}`;
 		const snapshot =
-			this.pendingSnapshots.get(key) ??
-			v.parse(
-				v.fallback(v.optional(snapshotSchema), undefined),
-				this.storage.getString(key),
-			);
+			this.pendingSnapshots.get(key) ?? this.readStoredSnapshot(key);
 		return snapshot as CachedSnapshot<Data> | undefined;
 	}
 
@@ -91,10 +89,27 @@ export class SnapshotStore {
 		this.notifyListeners();
 	}
 
+	/** Also removes the snapshots of other versions. It parses each one, so call it only in the background. */
+	removeExpired(): void {
+		const oldestFetchedAt = Date.now() - SNAPSHOT_EXPIRES_AFTER_MS;
+		for (const key of this.storage.getAllKeys()) {
+			if ((this.readStoredSnapshot(key)?.fetchedAt ?? 0) < oldestFetchedAt) {
+				this.storage.remove(key);
+			}
+		}
+	}
+
 	clear(): void {
 		this.pendingSnapshots.clear();
 		this.storage.clearAll();
 		this.notifyListeners();
+	}
+
+	private readStoredSnapshot(key: string): CachedSnapshot<unknown> | undefined {
+		return v.parse(
+			v.fallback(v.optional(snapshotSchema), undefined),
+			this.storage.getString(key),
+		);
 	}
 
 	private scheduleWrite(): void {

@@ -30,6 +30,7 @@ export function registerBackgroundRefresh(
 				updater.refreshInstalledWidgets().catch(runtime.reportError),
 				fetchMissedAlerts(runtime),
 			]);
+			runtime.snapshots.removeExpired();
 		})
 		.catch(runtime.reportError);
 }
