@@ -67,6 +67,7 @@ async function callEveryOperation(
 			seasonNumbers: [1],
 		});
 		await mediaRequests.getTitle?.(media);
+		await mediaRequests.listTitleRequests(media);
 	}
 }
 

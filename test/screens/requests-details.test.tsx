@@ -198,3 +198,40 @@ it("requires a season in a new series request", async () => {
 		await screen.findByText("Choose at least one season."),
 	).toBeOnTheScreen();
 });
+
+describe("a 4K request for a series whose first season is requested in HD", () => {
+	async function openSeriesForm() {
+		const seerr = await startFake(createSeerrFake);
+		seerr.state.publicSettings.series4kEnabled = true;
+		await openRequestForm(seerr, "Border Static");
+		await screen.findByText(/Already requested/);
+	}
+
+	it("does not mark that season as requested", async () => {
+		await openSeriesForm();
+
+		await pressRole("switch", "Request in 4K");
+
+		expect(screen.queryByText(/Already requested/)).toBeNull();
+	});
+
+	it("selects that season", async () => {
+		await openSeriesForm();
+
+		await pressRole("switch", "Request in 4K");
+
+		expect(screen.getByRole("checkbox", { name: "Season 1" })).toBeChecked();
+	});
+
+	it("keeps the user's own selection", async () => {
+		await openSeriesForm();
+		await pressRole("checkbox", "Season 1");
+		await pressRole("checkbox", "Season 2");
+
+		await pressRole("switch", "Request in 4K");
+
+		expect(
+			screen.getByRole("checkbox", { name: "Season 2" }),
+		).not.toBeChecked();
+	});
+});

@@ -119,6 +119,32 @@ describe.each(Object.entries(fakeFactories))("%s", (_kind, createFake) => {
 		expect(uniq(ids)).toEqual(ids);
 	});
 
+	it.each(["Aurora Freight", "Deep Field", "The Glass Desert"])(
+		"finds the listed request for %s by its TMDB id",
+		async (title) => {
+			const { mediaRequests } = await startRequestManager(createFake);
+
+			const { items } = await mediaRequests.listTitleRequests(
+				getTmdbRef(title),
+			);
+
+			expect(items).toEqual([await getRequestByTitle(mediaRequests, title)]);
+		},
+	);
+
+	it.each(["Solar Wind", "Harbor Watch"])(
+		"finds no request for the unrequested title %s",
+		async (title) => {
+			const { mediaRequests } = await startRequestManager(createFake);
+
+			const { items } = await mediaRequests.listTitleRequests(
+				getTmdbRef(title),
+			);
+
+			expect(items).toEqual([]);
+		},
+	);
+
 	it("returns no email address", async () => {
 		const { mediaRequests } = await startRequestManager(createFake);
 

@@ -76,6 +76,8 @@ export interface RequestableSeason {
 	episodeCount: number;
 	/** True when the season is already requested or available in standard quality. */
 	isRequested: boolean;
+	/** Absent on a service without 4K series requests. */
+	isRequested4k?: boolean;
 }
 
 export interface MediaRequestOptions {
@@ -99,6 +101,13 @@ export function matchesRequestFilter(
 		return status !== "pending" && status !== "declined";
 	}
 	return filter === "all" || filter === status;
+}
+
+export function isSeasonRequested(
+	{ isRequested, isRequested4k = false }: RequestableSeason,
+	is4k: boolean,
+): boolean {
+	return is4k ? isRequested4k : isRequested;
 }
 
 export function getRequestTmdbRef({

@@ -97,6 +97,18 @@ export function createSearchRouter(state: OmbiState): Router {
 			})),
 		);
 	});
+	router.get("/v2/Search/movie/:tmdbId", (request, response) => {
+		const media = findTmdbTitle("movie", Number(request.params.tmdbId));
+		if (!media) {
+			response.status(204).end();
+			return;
+		}
+		response.json({
+			id: media.tmdbId,
+			title: media.title,
+			requestId: state.rows.find((row) => row.media === media)?.id ?? 0,
+		});
+	});
 	router.get("/v2/Search/tv/moviedb/:tmdbId", (request, response) => {
 		const media = findTmdbTitle("tv", Number(request.params.tmdbId));
 		if (!media || !isSeries(media)) {
@@ -113,6 +125,9 @@ export function createSearchRouter(state: OmbiState): Router {
 		response.json({
 			id: media.tmdbId,
 			title: media.title,
+			requestId: state.rows.some((row) => row.media === media)
+				? getParentId(media)
+				: 0,
 			seasonRequests: range(1, media.seasonCount + 1).map((seasonNumber) =>
 				toSeasonResource(media, seasonNumber, findRow(seasonNumber)),
 			),

@@ -28,6 +28,11 @@ export interface MediaRequestsCapability {
 		options?: ReadOptions,
 	): Promise<MediaRequestPage>;
 	getRequest(requestId: string, options?: ReadOptions): Promise<MediaRequest>;
+	/** Returns every request for one title, however old, in no particular order. */
+	listTitleRequests(
+		media: TmdbRef,
+		options?: ReadOptions,
+	): Promise<List<MediaRequest>>;
 	/** Present when requests have no `title`. Concurrent calls are queued. */
 	getTitle?(media: TmdbRef, options?: ReadOptions): Promise<RequestTitle>;
 	approveRequest(requestId: string): Promise<void>;

@@ -1,13 +1,13 @@
-import type { MediaRequestOptions } from "@palmrack/models";
+import { isSeasonRequested, type MediaRequestOptions } from "@palmrack/models";
 import { joinFacts } from "@palmrack/utils";
-import { useForm, useFormState } from "react-hook-form";
+import { useController, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { useCreateRequestAction } from "../../actions/media-requests";
 import { ActionButton } from "../../components/action-button";
+import { SwitchRow } from "../../components/controls/switch-row";
 import { CheckboxListField } from "../../components/form/checkbox-list-field";
 import { createResolver } from "../../components/form/create-resolver";
-import { SwitchField } from "../../components/form/switch-field";
 import { describeSeason } from "../../components/media-requests/request-text";
 import { ResourceView } from "../../components/resource/resource-view";
 import { Sheet } from "../../components/sheet/sheet";
@@ -33,30 +33,41 @@ function RequestForm({
 			v.minLength(isSeries ? 1 : 0, t("requests.seasonRequired")),
 		),
 	});
-	const { control, handleSubmit } = useForm({
+	const listUnrequestedSeasonNumbers = (is4k: boolean) =>
+		options.seasons
+			.filter((season) => !isSeasonRequested(season, is4k))
+			.map(({ seasonNumber }) => seasonNumber);
+	const { control, handleSubmit, resetField } = useForm({
 		resolver: createResolver(schema),
 		defaultValues: {
 			is4k: false,
-			seasonNumbers: options.seasons
-				.filter(({ isRequested }) => !isRequested)
-				.map(({ seasonNumber }) => seasonNumber),
+			seasonNumbers: listUnrequestedSeasonNumbers(false),
 		},
 	});
-	useSheetDiscardGuard(useFormState({ control }).isDirty);
+	const { isDirty, dirtyFields } = useFormState({ control });
+	useSheetDiscardGuard(isDirty);
+	const { field: is4kField } = useController({ control, name: "is4k" });
+	const changeQuality = (is4k: boolean) => {
+		is4kField.onChange(is4k);
+		if (!dirtyFields.seasonNumbers) {
+			resetField("seasonNumbers", {
+				defaultValue: listUnrequestedSeasonNumbers(is4k),
+			});
+		}
+	};
 	const createAction = useCreateRequestAction(connectionId, candidate);
 	const submitForm = handleSubmit((values) =>
 		createAction.run({ mediaType, tmdbId, ...values }),
 	);
-	const seasonOptions = options.seasons.map(
-		({ seasonNumber, episodeCount, isRequested }) => ({
-			value: seasonNumber,
-			label: describeSeason(seasonNumber),
-			description: joinFacts(
-				t("requests.episodeCount", { count: episodeCount }),
-				isRequested && t("requests.alreadyRequested"),
-			),
-		}),
-	);
+	const seasonOptions = options.seasons.map((season) => ({
+		value: season.seasonNumber,
+		label: describeSeason(season.seasonNumber),
+		description: joinFacts(
+			t("requests.episodeCount", { count: season.episodeCount }),
+			isSeasonRequested(season, is4kField.value) &&
+				t("requests.alreadyRequested"),
+		),
+	}));
 	return (
 		<>
 			{isSeries && (
@@ -68,10 +79,10 @@ function RequestForm({
 				/>
 			)}
 			{options.canRequest4k && (
-				<SwitchField
-					control={control}
-					name="is4k"
+				<SwitchRow
 					label={t("requests.requestIn4k")}
+					value={is4kField.value}
+					onChange={changeQuality}
 				/>
 			)}
 			<ActionButton

@@ -16,7 +16,7 @@ import {
 	TMDB_MEDIA_TYPES,
 } from "../request-managers/fields";
 import { ignoreServiceError } from "../request-managers/request-guards";
-import { readRequestGroup } from "./request-lookup";
+import { readSiblingRequests } from "./request-lookup";
 import { parseRequestRows } from "./request-rows";
 
 const MAX_CONCURRENT_SERIES_READS = 4;
@@ -111,7 +111,7 @@ async function expandRow(
 	const [listedRequest] = items;
 	const seriesRequests =
 		listedRequest?.mediaType === "series"
-			? await readRequestGroup(http, listedRequest.id, options).catch(
+			? await readSiblingRequests(http, listedRequest.id, options).catch(
 					ignoreServiceError,
 				)
 			: undefined;

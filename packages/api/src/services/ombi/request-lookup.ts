@@ -1,4 +1,4 @@
-import type { MediaRequest } from "@palmrack/models";
+import type { List, MediaRequest } from "@palmrack/models";
 import * as v from "valibot";
 import type { HttpClient, ReadOptions } from "../../http/service-request";
 import { rowsSchema } from "../../http/service-response";
@@ -7,18 +7,18 @@ import { parseRequestId } from "./request-id";
 import { parseRequestRows } from "./request-rows";
 
 /**
- * Reads the smallest group that contains `requestId`: both qualities of its
- * movie, every request for its series, or every album request.
+ * Reads both qualities of the movie row `groupId`, every request for the
+ * series `groupId`, or every album request.
  */
 export async function readRequestGroup(
 	http: HttpClient,
-	requestId: string,
+	mediaType: MediaRequest["mediaType"],
+	groupId: number,
 	options?: ReadOptions,
-): Promise<MediaRequest[]> {
-	const { mediaType, rowId, parentId = 0 } = parseRequestId(requestId);
+): Promise<List<MediaRequest>> {
 	const pathByMediaType = {
-		movie: `/api/v1/Request/movie/info/${rowId}`,
-		series: `/api/v1/Request/tv/${parentId}/child`,
+		movie: `/api/v1/Request/movie/info/${groupId}`,
+		series: `/api/v1/Request/tv/${groupId}/child`,
 		album: "/api/v1/Request/music",
 	};
 	const response = await http.read({
@@ -27,13 +27,29 @@ export async function readRequestGroup(
 		...options,
 	});
 	if (response.status === 204 || response.status === 404) {
-		return [];
+		return { items: [], skippedCount: 0 };
 	}
 	const rows =
 		mediaType === "movie"
 			? [response.parse(v.looseObject({}))]
 			: response.parse(rowsSchema);
-	return parseRequestRows(mediaType, rows).items;
+	return parseRequestRows(mediaType, rows);
+}
+
+/** Reads the smallest group that contains `requestId`. */
+export async function readSiblingRequests(
+	http: HttpClient,
+	requestId: string,
+	options?: ReadOptions,
+): Promise<MediaRequest[]> {
+	const { mediaType, rowId, parentId } = parseRequestId(requestId);
+	const { items } = await readRequestGroup(
+		http,
+		mediaType,
+		parentId ?? rowId,
+		options,
+	);
+	return items;
 }
 
 export async function readRequest(
@@ -41,8 +57,8 @@ export async function readRequest(
 	requestId: string,
 	options?: ReadOptions,
 ): Promise<MediaRequest> {
-	const group = await readRequestGroup(http, requestId, options);
-	const request = group.find(({ id }) => id === requestId);
+	const requests = await readSiblingRequests(http, requestId, options);
+	const request = requests.find(({ id }) => id === requestId);
 	if (!request) {
 		throw new ServiceError("rejected", { reason: "notFound" });
 	}

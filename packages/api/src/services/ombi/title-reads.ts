@@ -1,15 +1,23 @@
-import type { RequestCandidate } from "@palmrack/models";
+import type { RequestCandidate, TmdbRef } from "@palmrack/models";
 import * as v from "valibot";
 import type { MediaRequestsCapability } from "../../capabilities";
 import { encodeComponent, encodeJson } from "../../http/encoding";
-import type { HttpClient, ReadOptions } from "../../http/service-request";
+import {
+	DEFAULT_TIMEOUT_MS,
+	type HttpClient,
+	type ReadOptions,
+} from "../../http/service-request";
 import { lenient, parseRows, rowsSchema } from "../../http/service-response";
 import { tmdbMediaTypeSchema } from "../request-managers/fields";
 import { ignoreServiceError } from "../request-managers/request-guards";
+import { readRequestGroup } from "./request-lookup";
 import { toPoster } from "./request-rows";
 
 const TITLE_WITH_YEAR_PATTERN = /^(.+) \((\d{4})\)$/;
+const DETAILS_SEGMENTS = { movie: "movie", series: "tv/moviedb" };
 
+/** `requestId` is the movie's row or the series' parent row, and 0 for a title that has no request. */
+const detailsSchema = v.object({ requestId: v.number() });
 const searchRowSchema = v.object({
 	id: v.pipe(v.string(), v.digits(), v.transform(Number)),
 	mediaType: tmdbMediaTypeSchema,
@@ -59,22 +67,46 @@ async function canRequest4kMovies(
 		.some(({ name, enabled }) => name === "Movie4KRequests" && enabled);
 }
 
+function readDetails(
+	http: HttpClient,
+	{ mediaType, tmdbId }: TmdbRef,
+	options?: ReadOptions,
+) {
+	return http.read({
+		path: `/api/v2/Search/${DETAILS_SEGMENTS[mediaType]}/${tmdbId}`,
+		// The explicit timeout keeps a slow answer from TMDB from starting a host selection.
+		timeoutMs: DEFAULT_TIMEOUT_MS,
+		...options,
+	});
+}
+
 export async function readSeasons(
 	http: HttpClient,
 	tmdbId: number,
 	options?: ReadOptions,
 ) {
-	const response = await http.read({
-		path: `/api/v2/Search/tv/moviedb/${tmdbId}`,
-		...options,
-	});
+	const response = await readDetails(
+		http,
+		{ mediaType: "series", tmdbId },
+		options,
+	);
 	return response.parse(seriesSchema).seasonRequests;
 }
 
 export function createTitleReads(
 	http: HttpClient,
-): Pick<MediaRequestsCapability, "searchTitles" | "getRequestOptions"> {
+): Pick<
+	MediaRequestsCapability,
+	"listTitleRequests" | "searchTitles" | "getRequestOptions"
+> {
 	return {
+		async listTitleRequests(media, options) {
+			const response = await readDetails(http, media, options);
+			const { requestId } = response.parse(detailsSchema);
+			return requestId === 0
+				? { items: [], skippedCount: 0 }
+				: readRequestGroup(http, media.mediaType, requestId, options);
+		},
 		async searchTitles(term, options) {
 			const response = await http.read({
 				// ASP.NET does not decode "%2F" in a path segment.

@@ -42,6 +42,17 @@ const downloadsSchema = v.fallback(
 	[],
 );
 
+export const mediaSchema = v.object({
+	tmdbId: lenient(v.number()),
+	tvdbId: lenient(v.number()),
+	status: lenient(v.number()),
+	status4k: lenient(v.number()),
+	externalServiceId: lenient(v.number()),
+	externalServiceId4k: lenient(v.number()),
+	downloadStatus: downloadsSchema,
+	downloadStatus4k: downloadsSchema,
+});
+
 export const requestRowSchema = v.object({
 	id: v.number(),
 	status: requestStatusSchema,
@@ -55,18 +66,7 @@ export const requestRowSchema = v.object({
 		[],
 	),
 	requestedBy: lenient(v.object({ displayName: v.string() })),
-	media: lenient(
-		v.object({
-			tmdbId: lenient(v.number()),
-			tvdbId: lenient(v.number()),
-			status: lenient(v.number()),
-			status4k: lenient(v.number()),
-			externalServiceId: lenient(v.number()),
-			externalServiceId4k: lenient(v.number()),
-			downloadStatus: downloadsSchema,
-			downloadStatus4k: downloadsSchema,
-		}),
-	),
+	media: lenient(mediaSchema),
 });
 
 export function toAvailability(

@@ -1,9 +1,4 @@
-import type {
-	ArtworkRef,
-	RequestableSeason,
-	RequestTitle,
-	TmdbRef,
-} from "@palmrack/models";
+import type { ArtworkRef, RequestTitle, TmdbRef } from "@palmrack/models";
 import pLimit from "p-limit";
 import * as v from "valibot";
 import type { MediaRequestsCapability } from "../../capabilities";
@@ -21,8 +16,9 @@ import {
 	toTmdbPosterUrl,
 } from "../request-managers/fields";
 import { matchesVersion } from "../server-version";
-import { requestRowSchema, toAvailability } from "./request-row";
+import { toAvailability } from "./request-row";
 import { createStatusReader } from "./status";
+import { parseRequestableSeasons, parseTitleRequests } from "./title-requests";
 
 const MAX_CONCURRENT_TITLE_READS = 4;
 
@@ -46,23 +42,6 @@ const searchRowSchema = v.object({
 	...requestableRowSchema.entries,
 	id: v.number(),
 	mediaInfo: lenient(v.object({ status: v.number() })),
-});
-const seriesSchema = v.object({
-	seasons: v.array(
-		v.object({
-			seasonNumber: v.number(),
-			episodeCount: v.fallback(v.number(), 0),
-		}),
-	),
-	mediaInfo: lenient(
-		v.object({
-			seasons: v.fallback(
-				v.array(v.object({ seasonNumber: v.number(), status: v.number() })),
-				[],
-			),
-			requests: v.fallback(v.array(requestRowSchema), []),
-		}),
-	),
 });
 
 /** Prefers the server's image proxy, whose path and availability depend on the fork and version. */
@@ -91,39 +70,11 @@ function toRequestTitle(
 	};
 }
 
-function toRequestableSeasons(
-	{ seasons, mediaInfo }: v.InferOutput<typeof seriesSchema>,
-	server: ServiceStatus,
-): RequestableSeason[] {
-	const trackedSeasons = (mediaInfo?.seasons ?? []).filter(
-		({ status }) =>
-			!["unavailable", "deleted"].includes(toAvailability(status, server)),
-	);
-	const requestedSeasons = (mediaInfo?.requests ?? [])
-		.filter(
-			({ is4k, status }) =>
-				!is4k && status !== "declined" && status !== "completed",
-		)
-		.flatMap((request) => request.seasons);
-	const requestedNumbers = new Set(
-		[...trackedSeasons, ...requestedSeasons].map(
-			({ seasonNumber }) => seasonNumber,
-		),
-	);
-	// Season 0 holds the specials, which the server drops from a request by default.
-	return seasons
-		.filter(({ seasonNumber }) => seasonNumber > 0)
-		.map((season) => ({
-			...season,
-			isRequested: requestedNumbers.has(season.seasonNumber),
-		}));
-}
-
 export function createTitleReads(
 	context: ServiceContext,
 ): Pick<
 	MediaRequestsCapability,
-	"getTitle" | "searchTitles" | "getRequestOptions"
+	"getTitle" | "listTitleRequests" | "searchTitles" | "getRequestOptions"
 > {
 	const { http } = context;
 	const readStatus = createStatusReader(context);
@@ -142,6 +93,12 @@ export function createTitleReads(
 			);
 			return toRequestTitle(
 				response.parse(namedTitleSchema),
+				await readStatus(),
+			);
+		},
+		async listTitleRequests(media, options) {
+			return parseTitleRequests(
+				await readDetails(media, options),
 				await readStatus(),
 			);
 		},
@@ -175,7 +132,7 @@ export function createTitleReads(
 			const response = await readDetails(media, options);
 			return {
 				canRequest4k: server.flags?.series4kEnabled ?? false,
-				seasons: toRequestableSeasons(response.parse(seriesSchema), server),
+				seasons: parseRequestableSeasons(response, server),
 			};
 		},
 	};
