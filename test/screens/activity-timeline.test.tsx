@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { fakeFactories } from "../fake-server/registry";
+import { createSeerrFake } from "../fake-server/seerr";
 import { getItemByTitle } from "../fake-server/servarr/library/state";
 import { renderApp } from "../support/render-app";
 import { getServerRequest } from "../support/request-screens";
@@ -90,6 +91,22 @@ describe("on a library item", () => {
 		).toBeVisible();
 	});
 
+	it("finds a request that is not on the first page", async () => {
+		const seerr = await startFake((login) =>
+			createSeerrFake(login, { requestCount: 75 }),
+		);
+		const request = seerr.state.requests.find(
+			({ media }) => media.title === "Low Orbit",
+		);
+		Object.assign(request, { id: 0, requestedAt: Date.UTC(2020, 0, 1) });
+
+		await renderMovie("Low Orbit", [seerr]);
+
+		expect(
+			await screen.findByLabelText(/^Requested: done · nightowl/),
+		).toBeVisible();
+	});
+
 	it("has no stage of a service that is not configured", async () => {
 		await renderMovie("Low Orbit");
 
@@ -104,6 +121,19 @@ describe("on a library item", () => {
 		await pressButton("Search Now");
 
 		expect(await screen.findByText(/Search.* Cinder Road/)).toBeOnTheScreen();
+	});
+
+	it("has the subtitle stage beside a 4K instance", async () => {
+		const radarr4k = await startFake(fakeFactories.radarr);
+
+		await renderMovie("Amber Tide", [
+			await startFake(fakeFactories.bazarr),
+			{ ...radarr4k, connection: { id: "radarr-4k", name: "Radarr 4K" } },
+		]);
+
+		expect(
+			await screen.findByLabelText("Subtitles complete: done"),
+		).toBeVisible();
 	});
 
 	it("ends with the subtitles of an imported title", async () => {

@@ -33,3 +33,8 @@ export interface NetworkState {
 	/** False without the location permission, or when Wi-Fi reports no SSID. */
 	canReadSsid: boolean;
 }
+
+/** No API says which instance holds the 4K copies, so the connection's name decides. */
+export function has4kName({ name }: Pick<Connection, "name">): boolean {
+	return /4k|uhd|2160/i.test(name);
+}

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import type { ArtworkRef } from "./artwork";
-import type { Connection } from "./connection";
+import { type Connection, has4kName } from "./connection";
 import type { ServiceKind } from "./service-kind";
 
 export const subtitleMediaTypes = ["series", "movie"] as const;
@@ -97,19 +97,29 @@ const LIBRARY_KINDS: Record<SubtitleMediaType, ServiceKind> = {
 };
 
 /**
- * Returns the library manager that a subtitle manager's ids refer to. With two
- * instances of a kind, the same id names different titles, so there is none.
+ * Returns the library manager that the ids of `subtitleConnectionId` refer to.
+ * The same id names different titles in two instances of a kind, so there is
+ * none unless the names pair one instance with it as HD or as 4K.
  */
 export function findSubtitleLibrary<
-	Candidate extends Pick<Connection, "kind" | "enabled">,
+	Candidate extends Pick<Connection, "id" | "kind" | "name" | "enabled">,
 >(
 	connections: Candidate[],
+	subtitleConnectionId: string,
 	mediaType: SubtitleMediaType,
 ): Candidate | undefined {
+	const is4k = connections.some(
+		(connection) =>
+			connection.id === subtitleConnectionId && has4kName(connection),
+	);
 	const libraries = connections.filter(
 		({ kind }) => kind === LIBRARY_KINDS[mediaType],
 	);
-	return libraries.length === 1
-		? libraries.find(({ enabled }) => enabled)
+	const candidates =
+		libraries.length > 1
+			? libraries.filter((library) => has4kName(library) === is4k)
+			: libraries;
+	return candidates.length === 1
+		? candidates.find(({ enabled }) => enabled)
 		: undefined;
 }

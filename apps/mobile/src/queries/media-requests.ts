@@ -62,6 +62,20 @@ function getRequestResource(
 	};
 }
 
+export function getTitleRequestsResource(
+	connectionId: string,
+	media: TmdbRef,
+): Resource<List<MediaRequest>> {
+	return {
+		connectionId,
+		key: ["requests", "title", media.mediaType, media.tmdbId],
+		refresh: "standard",
+		hasSnapshot: true,
+		fetch: ({ getCapability, signal }) =>
+			getCapability("mediaRequests").listTitleRequests(media, { signal }),
+	};
+}
+
 function getRequestTitleResource(
 	connectionId: string,
 	media: TmdbRef,

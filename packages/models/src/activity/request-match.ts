@@ -1,8 +1,6 @@
+import { has4kName } from "../connection";
 import type { LibraryItem, LibraryMediaType } from "../library";
 import type { MediaRequest } from "../media-requests";
-
-/** No API says which instance holds the 4K copies, so the connection's name decides. */
-const NAME_4K_PATTERN = /4k|uhd|2160/i;
 
 const LIBRARY_MEDIA_TYPES: Record<MediaRequest["mediaType"], LibraryMediaType> =
 	{ movie: "movie", series: "series", album: "artist" };
@@ -23,7 +21,7 @@ export function selectRequestInstances(
 		({ mediaType }) => mediaType === LIBRARY_MEDIA_TYPES[request.mediaType],
 	);
 	const sameQualityInstances = sameTypeInstances.filter(
-		({ name }) => NAME_4K_PATTERN.test(name) === request.is4k,
+		(instance) => has4kName(instance) === request.is4k,
 	);
 	// `libraryItemId` distinguishes the copies of a title where the names do not.
 	return sameQualityInstances.length === 0 && request.libraryItemId

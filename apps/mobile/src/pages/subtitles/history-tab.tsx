@@ -37,7 +37,7 @@ function HistoryRow({
 		<Row
 			title={event.title}
 			subtitle={describeEpisode(event)}
-			leading={<SubjectPoster subject={event} />}
+			leading={<SubjectPoster connectionId={connectionId} subject={event} />}
 			trailing={
 				<ActionIconButton
 					action={manualAction}

@@ -29,7 +29,7 @@ function MissingMenu({ connectionId, item }: MissingRowProps) {
 		<ContextMenu
 			title={item.title}
 			subtitle={describeEpisode(item)}
-			leading={<SubjectPoster subject={item} />}
+			leading={<SubjectPoster connectionId={connectionId} subject={item} />}
 			groups={[[automaticAction, manualAction]]}
 		/>
 	);
@@ -43,7 +43,7 @@ export function MissingRow({ connectionId, item }: MissingRowProps) {
 		<Row
 			title={item.title}
 			subtitle={describeEpisode(item)}
-			leading={<SubjectPoster subject={item} />}
+			leading={<SubjectPoster connectionId={connectionId} subject={item} />}
 			trailing={
 				<ActionIconButton
 					action={automaticAction}

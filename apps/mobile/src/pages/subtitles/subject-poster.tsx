@@ -8,12 +8,15 @@ import { MovieIcon, SeriesIcon } from "../../primitives/icons";
 
 /** The poster from the library manager, or a placeholder when that connection is absent or ambiguous. */
 export function SubjectPoster({
+	connectionId,
 	subject: { target, libraryPoster },
 }: {
+	connectionId: string;
 	subject: SubtitleSubject;
 }) {
 	const library = findSubtitleLibrary(
 		useAtomValue(connectionsAtom),
+		connectionId,
 		target.mediaType,
 	);
 	const icon = target.mediaType === "series" ? SeriesIcon : MovieIcon;

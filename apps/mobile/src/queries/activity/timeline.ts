@@ -8,6 +8,7 @@ import {
 	type LibraryInstance,
 	type LibraryItem,
 	type LibraryItemDetail,
+	type List,
 	type MediaRequest,
 	type SubtitleMediaType,
 	selectRequestInstances,
@@ -15,6 +16,7 @@ import {
 	type TitleSubtitleStatus,
 } from "@palmrack/models";
 import { connectionsAtom } from "@palmrack/state";
+import { maxBy } from "es-toolkit";
 import { useAtomValue } from "jotai";
 import { useConnectionsWith } from "../../hooks/use-connections";
 import { useRuntime } from "../../runtime/runtime-context";
@@ -28,7 +30,10 @@ import {
 	getLibraryItemResource,
 	getLibraryItemsResource,
 } from "../library/items";
-import { getRequestListResource } from "../media-requests";
+import {
+	getRequestListResource,
+	getTitleRequestsResource,
+} from "../media-requests";
 import type { Resource } from "../resource";
 import { useResources } from "../use-resource";
 import { toConnectionLists } from "./connection-lists";
@@ -78,23 +83,30 @@ export function useRequestedTitle(request: MediaRequest) {
 	};
 }
 
-/** Finds the newest request for `title` on the first page of each request service. */
-export function useTitleRequest(title: LibraryTitle) {
+/** Finds the newest request for `title`. Without a TMDB id, only each service's first page is searched. */
+export function useTitleRequest({ connectionId, item }: LibraryTitle) {
 	const instances = useLibraryInstances();
-	const states = useResources(
+	const mediaType = instances.find(({ id }) => id === connectionId)?.mediaType;
+	const { tmdbId } = item;
+	const states = useResources<List<MediaRequest>>(
 		useConnectionsWith("mediaRequests").map(({ id }) =>
-			getFirstPageResource(getRequestListResource(id, "all")),
+			tmdbId && mediaType && mediaType !== "artist"
+				? getTitleRequestsResource(id, { mediaType, tmdbId })
+				: getFirstPageResource(getRequestListResource(id, "all")),
 		),
 	);
-	const request = flattenConnectionLists(toConnectionLists(states)).find(
-		({ item }) =>
-			item.status !== "declined" &&
-			isRequestedItem(item, title.item) &&
-			selectRequestInstances(item, instances).some(
-				({ id }) => id === title.connectionId,
+	const requests = flattenConnectionLists(toConnectionLists(states)).filter(
+		({ item: request }) =>
+			request.status !== "declined" &&
+			isRequestedItem(request, item) &&
+			selectRequestInstances(request, instances).some(
+				({ id }) => id === connectionId,
 			),
 	);
-	return { request, states };
+	return {
+		request: maxBy(requests, (request) => request.item.requestedAt ?? 0),
+		states,
+	};
 }
 
 /** `progress` is undefined until the manager's queue has loaded. `download` is the client's copy of its queue item. */
@@ -156,13 +168,16 @@ export function useTitleSubtitles(
 	item: LibraryItem | undefined,
 ) {
 	const connections = useAtomValue(connectionsAtom);
-	const [connection] = useConnectionsWith("subtitles");
-	const mediaType = subtitleMediaTypes.find(
-		(type) =>
-			managerId && findSubtitleLibrary(connections, type)?.id === managerId,
-	);
-	const service = connection &&
-		mediaType && { connectionId: connection.id, mediaType };
+	const service = useConnectionsWith("subtitles")
+		.flatMap(({ id }) =>
+			subtitleMediaTypes.map((mediaType) => ({ connectionId: id, mediaType })),
+		)
+		.find(
+			({ connectionId, mediaType }) =>
+				managerId &&
+				findSubtitleLibrary(connections, connectionId, mediaType)?.id ===
+					managerId,
+		);
 	const states = useResources(
 		service && item
 			? [
