@@ -20,6 +20,7 @@ const KEEPALIVE_INTERVAL_MS = 10_000;
 
 export type SshSocket = NonNullable<ConnectConfig["sock"]>;
 
+/** ssh2 would ignore `hostHash: "sha256"` on the phone, where `getHashes` names it "SHA2-256". */
 function getFingerprint(hostKey: Uint8Array): string {
 	return `SHA256:${Buffer.from(sha256(hostKey)).toString("base64").replace(/=+$/, "")}`;
 }
