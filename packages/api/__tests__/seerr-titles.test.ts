@@ -138,22 +138,33 @@ it("encodes a search term strictly enough for the request validator", async () =
 	);
 });
 
-it("marks a season that is available without a request, but not a deleted one", async () => {
+async function readTrackedSeasons(seasons) {
 	const { fake, mediaRequests } = await startRequestManager(createSeerrFake);
-	const seasons = [
-		{ seasonNumber: 1, status: 5 },
-		{ seasonNumber: 2, status: 7 },
-	];
+	const media = getTmdbRef("Foxglove");
 	fake.intercept(
 		Router().get("/api/v1/tv/:id", (_request, response) =>
-			response.json({ seasons, mediaInfo: { seasons } }),
+			response.json({ id: media.tmdbId, seasons, mediaInfo: { seasons } }),
 		),
 	);
+	return (await mediaRequests.getRequestOptions(media)).seasons;
+}
 
-	const options = await mediaRequests.getRequestOptions(getTmdbRef("Foxglove"));
+it("marks a season that is available without a request, but not a deleted one", async () => {
+	const seasons = await readTrackedSeasons([
+		{ seasonNumber: 1, status: 5 },
+		{ seasonNumber: 2, status: 7 },
+	]);
 
-	expect(options.seasons).toMatchObject([
+	expect(seasons).toMatchObject([
 		{ isRequested: true },
 		{ isRequested: false },
 	]);
+});
+
+it("marks a season only in the quality that is available", async () => {
+	const seasons = await readTrackedSeasons([
+		{ seasonNumber: 1, status: 1, status4k: 5 },
+	]);
+
+	expect(seasons).toMatchObject([{ isRequested: false, isRequested4k: true }]);
 });
