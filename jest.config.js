@@ -12,7 +12,6 @@ const ESM_PACKAGES = [
 	"mime",
 	"iconsax",
 	"d3-",
-	"internmap",
 	"p-limit",
 	"yocto-queue",
 	"@noble",

@@ -9,7 +9,7 @@ import {
 	generateJobName,
 } from "../support/download-fixtures";
 import { expectPolled } from "../support/download-suite/context";
-import { findFreePort } from "../support/server-process";
+import { findFreePort } from "../support/free-port";
 import { generateLogin, startServer } from "../support/test-server";
 import { type DownloadServer, startDownloadServer } from "./download-servers";
 import { type LaunchedServer, launchServer } from "./download-servers/launch";

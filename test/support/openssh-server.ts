@@ -12,7 +12,8 @@ import { tmpdir, userInfo } from "node:os";
 import { join } from "node:path";
 import type { SshClientOptions } from "@palmrack/api";
 import { createSsh2Connector } from "@palmrack/api/src/ssh/ssh2/ssh2-connector";
-import { findFreePort, startProcess, waitUntil } from "./server-process";
+import { findFreePort } from "./free-port";
+import { startProcess, waitUntil } from "./server-process";
 import { HOME_NETWORK } from "./test-client";
 
 /** sshd refuses to start from a relative path. */

@@ -4,7 +4,6 @@ import {
 	spawn,
 } from "node:child_process";
 import { once } from "node:events";
-import { type AddressInfo, createServer } from "node:net";
 import { setTimeout as delay } from "node:timers/promises";
 
 const START_TIMEOUT_MS = 60_000;
@@ -16,14 +15,6 @@ export interface ServerProcess {
 	/** Returns stdout and stderr so far. */
 	getOutput(): string;
 	stop(): Promise<void>;
-}
-
-export async function findFreePort(): Promise<number> {
-	const server = createServer().listen(0, "127.0.0.1");
-	await once(server, "listening");
-	const { port } = server.address() as AddressInfo;
-	await once(server.close(), "close");
-	return port;
 }
 
 /** Polls `condition` until it is truthy. A rejection counts as false. */

@@ -3,6 +3,7 @@ import type { IncomingHttpHeaders } from "node:http";
 import type { RequestHandler } from "express";
 import type { FakeLogin, FakeService } from "../fake-server/fake-service";
 import { type Listener, listen } from "../fake-server/listen";
+import { findFreePort } from "./free-port";
 
 export interface RecordedRequest {
 	method: string;
@@ -67,7 +68,10 @@ export async function startServer(
 		interceptor ? interceptor(request, response, next) : next();
 	const listener = await listen(
 		{ router, handleUpgrade },
-		{ middleware: [createRecorder(requests), runInterceptor] },
+		{
+			port: await findFreePort(),
+			middleware: [createRecorder(requests), runInterceptor],
+		},
 	);
 	runningServers.add(listener);
 	return {

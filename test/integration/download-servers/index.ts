@@ -2,7 +2,7 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { getServiceDefinition } from "@palmrack/api";
 import { createCredentials } from "@palmrack/models";
-import { findFreePort } from "../../support/server-process";
+import { findFreePort } from "../../support/free-port";
 import type { ServiceEndpoint } from "../../support/test-client";
 import { generateLogin } from "../../support/test-server";
 import { launchServer } from "./launch";

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 import type { Login } from "@palmrack/models";
-import { findFreePort } from "../../support/server-process";
+import { findFreePort } from "../../support/free-port";
 import { launchServer } from "./launch";
 
 const PATH_PREFIX = "/apps/downloads";

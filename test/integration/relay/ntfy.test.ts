@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { beforeAll, expect, it } from "vitest";
 import { postWebhookEvent } from "../../fake-server/servarr/webhook-events";
 import { createSonarrFake } from "../../fake-server/sonarr";
+import { findFreePort } from "../../support/free-port";
 import {
 	createRelayDeployment,
 	type RelayInstance,
@@ -12,11 +13,7 @@ import {
 	listSettledAlerts,
 	subscribeDevice,
 } from "../../support/relay/relay-device";
-import {
-	findFreePort,
-	startProcess,
-	waitUntil,
-} from "../../support/server-process";
+import { startProcess, waitUntil } from "../../support/server-process";
 import { createTestClient } from "../../support/test-client";
 import { startFake } from "../../support/test-server";
 

@@ -5,12 +5,12 @@ import { join } from "node:path";
 import { testSshHost } from "@palmrack/api";
 import { createCredentials } from "@palmrack/models";
 import { assert, describe, expect } from "vitest";
+import { findFreePort } from "../../support/free-port";
 import {
 	generateKey,
 	nodeSshConnector,
 	type OpenSshServer,
 } from "../../support/openssh-server";
-import { findFreePort } from "../../support/server-process";
 import { generateLogin } from "../../support/test-server";
 import { it, POLL_OPTIONS } from "./fixtures";
 

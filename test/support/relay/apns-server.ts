@@ -5,7 +5,7 @@ import {
 	type IncomingHttpHeaders,
 } from "node:http2";
 import { json } from "node:stream/consumers";
-import { findFreePort } from "../server-process";
+import { findFreePort } from "../free-port";
 
 interface ApnsRequest {
 	headers: IncomingHttpHeaders;

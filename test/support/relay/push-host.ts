@@ -5,7 +5,7 @@ import {
 	type ServerResponse,
 } from "node:http";
 import { buffer } from "node:stream/consumers";
-import { findFreePort } from "../server-process";
+import { findFreePort } from "../free-port";
 
 interface PushRequest {
 	path?: string;

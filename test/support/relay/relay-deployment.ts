@@ -4,12 +4,8 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { Client, type QueryResultRow } from "pg";
 import { generateVAPIDKeys } from "web-push";
-import {
-	findFreePort,
-	type ServerProcess,
-	startProcess,
-	waitUntil,
-} from "../server-process";
+import { findFreePort } from "../free-port";
+import { type ServerProcess, startProcess, waitUntil } from "../server-process";
 
 const RELAY_DIRECTORY = path.join(import.meta.dirname, "../../../apps/relay");
 
