@@ -262,7 +262,7 @@ it("opens a service's web app on the active host", async () => {
 	await pressButton("Services");
 	await pressButton("SABnzbd, Online");
 	await pressButton("More for SABnzbd");
-	await pressMenuItem("Open web app");
+	await pressMenuItem("Open Web App");
 
 	expect(dependencies.browser.openedUrls).toEqual([`${sabnzbd.url}/`]);
 });

@@ -60,7 +60,7 @@ it("opens the server's web app", async () => {
 	const plex = await startFake(mediaFakes.plex);
 	const { dependencies } = await openService(plex);
 
-	await chooseRowAction("Plex", "Open web app");
+	await chooseRowAction("Plex", "Open Web App");
 
 	expect(dependencies.browser.openedUrls).toEqual([
 		`${plex.url}/web/index.html`,
