@@ -9,9 +9,10 @@ import {
 } from "node:fs";
 import { connect } from "node:net";
 import { tmpdir, userInfo } from "node:os";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import type { SshClientOptions } from "@palmrack/api";
 import { createSsh2Connector } from "@palmrack/api/src/ssh/ssh2/ssh2-connector";
+import type { FakeLogin } from "../fake-server/fake-service";
 import { findFreePort } from "./free-port";
 import { startProcess, waitUntil } from "./server-process";
 import { HOME_NETWORK } from "./test-client";
@@ -62,9 +63,48 @@ function readFingerprint(keyPath: string): string | undefined {
 	}).split(" ")[1];
 }
 
-/** Starts sshd on loopback for the current user. `settings` are sshd_config lines that take precedence. */
+/**
+ * Returns a command prefix that runs a program in a private mount namespace
+ * where `account` is the only login, so no account of the host changes. Requires root.
+ */
+function createAccountCommandPrefix(
+	directory: string,
+	account: FakeLogin,
+): string[] {
+	const passwordHash = execFileSync("openssl", ["passwd", "-6", "-stdin"], {
+		input: account.secret,
+		encoding: "utf8",
+	}).trim();
+	const linesByPath = {
+		"/etc/passwd": [
+			// The privilege separation user.
+			"sshd:x:65533:65534::/run/sshd:/usr/sbin/nologin",
+			`${account.username}:x:65534:65534::/:/bin/sh`,
+		],
+		"/etc/shadow": [`${account.username}:${passwordHash}:::::::`],
+		"/etc/pam.d/sshd": [
+			"auth required pam_unix.so",
+			"account required pam_unix.so",
+			"session required pam_permit.so",
+		],
+	};
+	const mountCommands: string[] = [];
+	for (const [targetPath, lines] of Object.entries(linesByPath)) {
+		const sourcePath = join(directory, basename(targetPath));
+		writeFileSync(sourcePath, `${lines.join("\n")}\n`);
+		mountCommands.push(`mount --bind "${sourcePath}" ${targetPath}`);
+	}
+	const script = [...mountCommands, 'exec "$@"'].join(" && ");
+	return ["unshare", "--mount", "sh", "-c", script, "sh"];
+}
+
+/**
+ * Starts sshd on loopback for `account`, or by default for the current user.
+ * `settings` are sshd_config lines that take precedence.
+ */
 export async function startOpenSshServer(
 	settings: string[] = [],
+	account?: FakeLogin,
 ): Promise<OpenSshServer> {
 	const port = await findFreePort();
 	const directory = mkdtempSync(join(tmpdir(), "palmrack-sshd-"));
@@ -90,13 +130,16 @@ export async function startOpenSshServer(
 		"KbdInteractiveAuthentication no",
 		"Subsystem sftp internal-sftp",
 	].flatMap((setting) => ["-o", setting]);
-	const sshd = await startProcess(SSHD_PATH, [
+	const [program = "", ...args] = [
+		...(account ? createAccountCommandPrefix(directory, account) : []),
+		SSHD_PATH,
 		"-D",
 		"-e",
 		"-f",
 		"/dev/null",
 		...options,
-	]);
+	];
+	const sshd = await startProcess(program, args);
 	const countStarts = () =>
 		sshd.getOutput().split("Server listening").length - 1;
 	await waitUntil(async () => countStarts() > 0, "sshd listens");

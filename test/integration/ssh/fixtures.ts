@@ -1,5 +1,6 @@
 import { createSshClient, type SshClient } from "@palmrack/api";
 import { test } from "vitest";
+import type { FakeLogin } from "../../fake-server/fake-service";
 import {
 	type OpenSshServer,
 	startOpenSshServer,
@@ -8,6 +9,8 @@ import { startTcpProxy, type TcpProxy } from "../../support/tcp-proxy";
 
 interface SshFixtures {
 	sshdSettings: string[];
+	/** The only account that sshd knows. Without it, sshd serves the current user. */
+	sshdAccount: FakeLogin | undefined;
 	server: OpenSshServer;
 	proxy: TcpProxy;
 	/** Connects through `proxy`, and trusts the server's first host key. */
@@ -18,8 +21,9 @@ export const POLL_OPTIONS = { timeout: 30_000 };
 
 export const it = test.extend<SshFixtures>({
 	sshdSettings: [],
-	async server({ sshdSettings }, provideFixture) {
-		const server = await startOpenSshServer(sshdSettings);
+	sshdAccount: undefined,
+	async server({ sshdSettings, sshdAccount }, provideFixture) {
+		const server = await startOpenSshServer(sshdSettings, sshdAccount);
 		await provideFixture(server);
 		await server.stop();
 	},

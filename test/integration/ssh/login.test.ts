@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { testSshHost } from "@palmrack/api";
 import { createCredentials } from "@palmrack/models";
 import { assert, describe, expect } from "vitest";
+import type { FakeLogin } from "../../fake-server/fake-service";
 import { findFreePort } from "../../support/free-port";
 import {
 	generateKey,
@@ -23,6 +24,14 @@ function testPrivateKey(server: OpenSshServer, privateKey: string) {
 		username: userInfo().username,
 		privateKey,
 	} as const;
+	return testSshHost(
+		{ ...server.createClientOptions(), credentials },
+		"primary",
+	);
+}
+
+function testPassword(server: OpenSshServer, { username, secret }: FakeLogin) {
+	const credentials = createCredentials("password", secret, username);
 	return testSshHost(
 		{ ...server.createClientOptions(), credentials },
 		"primary",
@@ -171,19 +180,45 @@ describe("passwords", () => {
 	it.override({ sshdSettings: ["PasswordAuthentication yes"] });
 
 	it("sends a rejected password once", async ({ server }) => {
-		const { username, secret } = generateLogin();
-		const credentials = createCredentials("password", secret, username);
-
-		const result = await testSshHost(
-			{ ...server.createClientOptions(), credentials },
-			"primary",
-		);
+		const result = await testPassword(server, generateLogin());
 
 		expect(result).toMatchObject({ failure: { code: "authentication" } });
 		await expect
 			.poll(server.getLog, POLL_OPTIONS)
 			.toContain("Disconnected from");
 		expect(server.getLog().match(/Failed password/g)).toHaveLength(1);
+	});
+});
+
+// Only root can give sshd its own account files.
+describe.runIf(userInfo().uid === 0).each([
+	{ method: "password", sshdSettings: ["PasswordAuthentication yes"] },
+	{
+		method: "keyboard-interactive",
+		sshdSettings: ["KbdInteractiveAuthentication yes", "UsePAM yes"],
+	},
+])("an account with the method $method", ({ sshdSettings }) => {
+	const sshdAccount = {
+		...generateLogin(),
+		secret: `pässword €🔑 ${randomUUID()}`,
+	};
+	it.override({ sshdSettings, sshdAccount });
+
+	it("logs in with a non-ASCII password", async ({ server }) => {
+		const result = await testPassword(server, sshdAccount);
+
+		expect(result).toMatchObject({ isOk: true });
+	});
+
+	it("reports a wrong password as an authentication failure", async ({
+		server,
+	}) => {
+		const result = await testPassword(server, {
+			...sshdAccount,
+			secret: randomUUID(),
+		});
+
+		expect(result).toMatchObject({ failure: { code: "authentication" } });
 	});
 });
 
