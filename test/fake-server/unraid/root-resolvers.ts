@@ -41,12 +41,13 @@ function resolveMetrics({ elapsedSeconds }: UnraidState) {
 
 function resolveNotifications({ notifications }: UnraidState) {
 	return {
+		// As upstream, `offset` and `limit` apply before `importance`.
 		list: ({ filter }: { filter: NotificationFilter }) =>
 			notifications
+				.slice(filter.offset, filter.offset + filter.limit)
 				.filter(
 					({ importance }) => importance === (filter.importance ?? importance),
-				)
-				.slice(filter.offset, filter.offset + filter.limit),
+				),
 	};
 }
 

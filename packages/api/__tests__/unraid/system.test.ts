@@ -48,6 +48,15 @@ describe("Unraid warnings", () => {
 		});
 	});
 
+	it("lists at most 50 warnings", async () => {
+		const { nas, server } = await connectToUnraid();
+		server.state.notifications = range(60).map((index) =>
+			createNotification("WARNING", `Disk ${index} is hot`),
+		);
+
+		expect((await nas.listWarnings()).items).toHaveLength(50);
+	});
+
 	it("removes the importance and host name from the subject", async () => {
 		const { nas, server } = await connectToUnraid();
 		server.state.notifications = [

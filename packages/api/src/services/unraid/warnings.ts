@@ -5,11 +5,15 @@ import { lenient, parseRows, rowsSchema } from "../../http/service-response";
 import { utcTimeSchema } from "../../http/utc-time-schema";
 import { sendMutation, sendQuery } from "./graphql";
 
+/** The server applies `limit` before `importance`, so it counts unread notifications of every importance. */
+const SCAN_LIMIT = 1000;
+const MAX_ROWS_PER_IMPORTANCE = 50;
+
 // One list for each importance, so that recent notices cannot displace an older alert.
 const WARNINGS_QUERY = `query Warnings {
 	notifications {
-		alerts: list(filter: { type: UNREAD, importance: ALERT, offset: 0, limit: 50 }) { ...Fields }
-		warnings: list(filter: { type: UNREAD, importance: WARNING, offset: 0, limit: 50 }) { ...Fields }
+		alerts: list(filter: { type: UNREAD, importance: ALERT, offset: 0, limit: ${SCAN_LIMIT} }) { ...Fields }
+		warnings: list(filter: { type: UNREAD, importance: WARNING, offset: 0, limit: ${SCAN_LIMIT} }) { ...Fields }
 		notices: list(filter: { type: UNREAD, importance: INFO, offset: 0, limit: 10 }) { ...Fields }
 	}
 }
@@ -55,7 +59,9 @@ export async function listWarnings(
 	);
 	const { alerts, warnings, notices } = notifications;
 	return parseRows(
-		[...alerts, ...warnings, ...notices],
+		[alerts, warnings, notices].flatMap((rows) =>
+			rows.slice(0, MAX_ROWS_PER_IMPORTANCE),
+		),
 		notificationSchema,
 		(row) => ({
 			id: row.id,
