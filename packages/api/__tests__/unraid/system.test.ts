@@ -68,6 +68,21 @@ describe("Unraid warnings", () => {
 		]);
 	});
 
+	it("converts each <br> in a description to a line break", async () => {
+		const { nas, server } = await connectToUnraid();
+		server.state.notifications = [
+			createNotification(
+				"WARNING",
+				"Disks are hot",
+				"Parity<br>Disk 1<br>Disk 2",
+			),
+		];
+
+		expect((await nas.listWarnings()).items).toMatchObject([
+			{ description: "Parity\nDisk 1\nDisk 2" },
+		]);
+	});
+
 	it("archives a dismissed warning", async () => {
 		const { nas, server } = await connectToUnraid();
 		const notification = createNotification("WARNING", "Disk 3 is hot");

@@ -67,7 +67,7 @@ export async function listWarnings(
 			id: row.id,
 			severity: SEVERITIES[row.importance] ?? "warning",
 			title: row.subject.replace(SUBJECT_PREFIX_PATTERN, "") || row.title,
-			description: row.description || undefined,
+			description: row.description.replaceAll("<br>", "\n") || undefined,
 			createdAt: row.timestamp,
 		}),
 	);
