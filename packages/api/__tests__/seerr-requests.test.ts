@@ -157,16 +157,40 @@ it("lists the request that was approved last at the top", async () => {
 	expect(items[0]?.id).toBe(id);
 });
 
-it("removes a retried request from the failed filter", async () => {
-	const { mediaRequests } = await startRequestManager(createSeerrFake);
-	const { id } = await getRequestByTitle(mediaRequests, "Winter Circuit");
+it.each([
+	["Seerr", createSeerrFake],
+	["Overseerr", createOverseerrFake],
+])(
+	"removes a retried request from the failed filter on %s",
+	async (_fork, createFake) => {
+		const { mediaRequests } = await startRequestManager(createFake);
+		const { id } = await getRequestByTitle(mediaRequests, "Winter Circuit");
 
-	await mediaRequests.retryRequest?.(id);
+		await mediaRequests.retryRequest?.(id);
 
-	expect(await mediaRequests.listRequests({ filter: "failed" })).toMatchObject({
-		items: [],
-	});
-});
+		expect(
+			await mediaRequests.listRequests({ filter: "failed" }),
+		).toMatchObject({
+			items: [],
+		});
+	},
+);
+
+it.each([
+	["Seerr", createSeerrFake],
+	["Overseerr", createOverseerrFake],
+])(
+	"does not retry a request that was declined after it failed on %s",
+	async (_fork, createFake) => {
+		const { fake, mediaRequests } = await startRequestManager(createFake);
+		const { id } = await getRequestByTitle(mediaRequests, "Winter Circuit");
+		updateEveryRequest(fake.state, { status: "declined" });
+
+		await expect(mediaRequests.retryRequest?.(id)).rejects.toMatchObject({
+			reason: "alreadyHandled",
+		});
+	},
+);
 
 it("reports a deleted request as already handled", async () => {
 	const { fake, mediaRequests } = await startRequestManager(createSeerrFake);

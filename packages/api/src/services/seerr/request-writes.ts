@@ -2,9 +2,9 @@ import type { MediaRequestsCapability } from "../../capabilities";
 import { encodeJson } from "../../http/encoding";
 import { readErrorMessage } from "../../http/response-error";
 import type { ServiceContext } from "../../service-definition";
-import { hasErrorReason } from "../../service-error";
+import { hasErrorReason, ServiceError } from "../../service-error";
 import { TMDB_MEDIA_TYPES } from "../request-managers/fields";
-import { assertStillPending } from "../request-managers/request-guards";
+import { ignoreServiceError } from "../request-managers/request-guards";
 import { matchesVersion } from "../server-version";
 import { getRequestPath, readRequest } from "./request-reads";
 
@@ -12,6 +12,8 @@ type RequestWrites = Pick<
 	MediaRequestsCapability,
 	"approveRequest" | "declineRequest" | "retryRequest" | "createRequest"
 >;
+
+type RequestCommand = "approve" | "decline" | "retry";
 
 async function isRequestDeleted(
 	context: ServiceContext,
@@ -25,11 +27,33 @@ async function isRequestDeleted(
 	}
 }
 
+/**
+ * Before 3.5 the server runs a command in any status, and so would overwrite
+ * another client's change. If the read fails, the write reports the cause.
+ */
+async function assertCommandAllowed(
+	context: ServiceContext,
+	requestId: string,
+	command: RequestCommand,
+): Promise<void> {
+	if (matchesVersion(await context.getProbedStatus(), ">=3.5.0")) {
+		return;
+	}
+	const expectedStatus = command === "retry" ? "failed" : "pending";
+	const request = await readRequest(context, requestId).catch(
+		ignoreServiceError,
+	);
+	if (request && request.status !== expectedStatus) {
+		throw new ServiceError("rejected", { reason: "alreadyHandled" });
+	}
+}
+
 async function sendCommand(
 	context: ServiceContext,
 	requestId: string,
-	command: "approve" | "decline" | "retry",
+	command: RequestCommand,
 ): Promise<void> {
+	await assertCommandAllowed(context, requestId, command);
 	const response = await context.http.write({
 		method: "POST",
 		path: `${getRequestPath(requestId)}/${command}`,
@@ -46,25 +70,10 @@ async function sendCommand(
 	}
 }
 
-async function sendDecision(
-	context: ServiceContext,
-	requestId: string,
-	decision: "approve" | "decline",
-): Promise<void> {
-	const isStateCheckedByServer = matchesVersion(
-		await context.getProbedStatus(),
-		">=3.5.0",
-	);
-	if (!isStateCheckedByServer) {
-		await assertStillPending(readRequest(context, requestId));
-	}
-	await sendCommand(context, requestId, decision);
-}
-
 export function createRequestWrites(context: ServiceContext): RequestWrites {
 	return {
-		approveRequest: (requestId) => sendDecision(context, requestId, "approve"),
-		declineRequest: (requestId) => sendDecision(context, requestId, "decline"),
+		approveRequest: (requestId) => sendCommand(context, requestId, "approve"),
+		declineRequest: (requestId) => sendCommand(context, requestId, "decline"),
 		retryRequest: (requestId) => sendCommand(context, requestId, "retry"),
 		async createRequest({ mediaType, tmdbId, is4k, seasonNumbers }) {
 			const response = await context.http.write({
