@@ -95,6 +95,17 @@ it.each([
 	},
 );
 
+it("reports the seasons of a declined request as declined on Overseerr", async () => {
+	const { mediaRequests } = await startRequestManager(createOverseerrFake);
+	const { id } = await getRequestByTitle(mediaRequests, "Deep Field");
+
+	await mediaRequests.declineRequest(id);
+
+	expect(await mediaRequests.getRequest(id)).toMatchObject({
+		seasons: [{ status: "declined" }, { status: "declined" }],
+	});
+});
+
 it("removes the domain when a requester is named by an email address", async () => {
 	const { fake, mediaRequests } = await startRequestManager(createSeerrFake);
 	updateEveryRequest(fake.state, { requesterName: "guest@example.test" });

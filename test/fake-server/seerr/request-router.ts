@@ -44,7 +44,9 @@ function handleList(state: SeerrState): RequestHandler {
 				pageSize: take,
 				results: matches.length,
 			},
-			results: matches.slice(skip, skip + take).map(toRequestResource),
+			results: matches
+				.slice(skip, skip + take)
+				.map((request) => toRequestResource(state, request)),
 		});
 	};
 }
@@ -94,7 +96,7 @@ function handleCreate(
 			modifiedAt: Date.now(),
 		};
 		state.requests.unshift(request);
-		response.status(201).json(toRequestResource(request));
+		response.status(201).json(toRequestResource(state, request));
 		onApprove?.(request);
 	};
 }
@@ -117,7 +119,7 @@ export function createRequestRouter(
 	router.get("/:requestId", ({ params }, response) => {
 		const request = findRequest(params.requestId);
 		if (request) {
-			response.json(toRequestResource(request));
+			response.json(toRequestResource(state, request));
 		} else {
 			response.status(404).json({ message: "Request not found." });
 		}
@@ -135,7 +137,7 @@ export function createRequestRouter(
 			}
 			request.status = toStatus;
 			request.modifiedAt = Date.now();
-			response.json(toRequestResource(request));
+			response.json(toRequestResource(state, request));
 			if (toStatus === "approved") {
 				options.onApprove?.(request);
 			}

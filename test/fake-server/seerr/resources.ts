@@ -61,8 +61,13 @@ function toMediaResource({
 	};
 }
 
-export function toRequestResource(request: SeerrRequest) {
+export function toRequestResource(state: SeerrState, request: SeerrRequest) {
 	const status = REQUEST_STATUS_CODES[request.status];
+	// Only Seerr declines the seasons with their request.
+	const seasonStatus =
+		request.status === "declined" && state.fork !== "seerr"
+			? REQUEST_STATUS_CODES.pending
+			: status;
 	return {
 		id: request.id,
 		status,
@@ -72,7 +77,7 @@ export function toRequestResource(request: SeerrRequest) {
 		updatedAt: new Date(request.modifiedAt).toISOString(),
 		seasons: request.seasonNumbers.map((seasonNumber) => ({
 			seasonNumber,
-			status,
+			status: seasonStatus,
 		})),
 		requestedBy: toUserResource(request.requesterName),
 		media: toMediaResource(request),
@@ -93,7 +98,7 @@ export function toSearchResource(state: SeerrState, media: CatalogTitle) {
 		posterPath: `/${media.tmdbId}.jpg`,
 		mediaInfo: latestRequest && {
 			...toMediaResource(latestRequest),
-			requests: requests.map(toRequestResource),
+			requests: requests.map((request) => toRequestResource(state, request)),
 		},
 	};
 }

@@ -104,9 +104,13 @@ export function toMediaRequest(
 			server,
 		),
 		is4k,
-		seasons: [...row.seasons].sort(
-			(left, right) => left.seasonNumber - right.seasonNumber,
-		),
+		// Overseerr and Jellyseerr leave the seasons of a declined request pending.
+		seasons: row.seasons
+			.map(({ seasonNumber, status }) => ({
+				seasonNumber,
+				status: status === "pending" ? row.status : status,
+			}))
+			.sort((left, right) => left.seasonNumber - right.seasonNumber),
 		requesterName:
 			row.requestedBy && removeEmailDomain(row.requestedBy.displayName),
 		requestedAt: row.createdAt,
