@@ -16,6 +16,7 @@ export function createJellystatFake(
 		version,
 		apiKeys: [login.secret],
 		isJellyfinReachable: true,
+		archivedItems: [],
 	};
 	return {
 		kind: "jellystat",

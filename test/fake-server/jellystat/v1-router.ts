@@ -1,7 +1,12 @@
 import { compare } from "compare-versions";
 import { format } from "date-fns/format";
+import { orderBy } from "es-toolkit";
 import { type Request, type RequestHandler, Router } from "express";
-import { type MediaItemType, mediaLibraries } from "../catalog/media-items";
+import {
+	type MediaItem,
+	type MediaItemType,
+	mediaLibraries,
+} from "../catalog/media-items";
 import {
 	listGroups,
 	listLibraryItems,
@@ -21,6 +26,7 @@ import {
 	PLAY_METHODS,
 	toGroupDto,
 	toGuid,
+	toItemDto,
 	toSessionDto,
 } from "../media-browser/dto";
 
@@ -35,6 +41,8 @@ export interface JellystatState extends MediaServerState {
 	version: string;
 	apiKeys: string[];
 	isJellyfinReachable: boolean;
+	/** Items that were deleted in Jellyfin, which v1 lists but does not count. */
+	archivedItems: MediaItem[];
 }
 
 function requireKey(state: JellystatState): RequestHandler {
@@ -81,6 +89,11 @@ function toHistoryRow({ item, ...play }: MediaPlay) {
 		ActivityDateInserted: new Date(play.playedAt),
 		PlaybackDuration: play.playSeconds,
 	};
+}
+
+/** Returns one item for each movie, series or track. */
+function listTitles(items: MediaItem[]): MediaItem[] {
+	return items[0]?.type === "episode" ? listGroups(items) : items;
 }
 
 /** The range includes both ends, and durations are minutes. */
@@ -140,13 +153,12 @@ function createStatsRouter(state: JellystatState): Router {
 	router.get("/getLibraryOverview", (_request, response) => {
 		const libraries = mediaLibraries.map(({ id, name, itemType }) => {
 			const items = listLibraryItems(state, id);
-			const isSeries = itemType === "episode";
 			return {
 				Id: toGuid(id),
 				Name: name,
 				CollectionType: COLLECTION_TYPES[itemType],
-				Library_Count: (isSeries ? listGroups(items) : items).length,
-				Episode_Count: isSeries ? items.length : 0,
+				Library_Count: listTitles(items).length,
+				Episode_Count: itemType === "episode" ? items.length : 0,
 			};
 		});
 		response.json(libraries);
@@ -160,8 +172,16 @@ function createStatsRouter(state: JellystatState): Router {
 		);
 	});
 	router.post("/getLibraryItemsWithStats", (request, response) => {
-		const items = listLibraryItems(state, request.body.libraryid);
-		response.json(toPage(request, listGroups(items), toGroupDto));
+		const items = [...state.items, ...state.archivedItems].filter(
+			({ libraryId }) => libraryId === Number(request.body.libraryid),
+		);
+		const titles = listTitles(orderBy(items, ["addedAt"], ["desc"]));
+		response.json(
+			toPage(request, titles, (item) => ({
+				...(item.type === "episode" ? toGroupDto(item) : toItemDto(item)),
+				archived: state.archivedItems.includes(item),
+			})),
+		);
 	});
 	return router;
 }

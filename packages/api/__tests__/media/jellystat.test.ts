@@ -1,6 +1,7 @@
 import type { IncomingHttpHeaders } from "node:http";
 import { Router } from "express";
 import { describe, expect, it } from "vitest";
+import { generateMovies } from "../../../../test/fake-server/catalog/media-items";
 import { createJellystatFake } from "../../../../test/fake-server/jellystat";
 import {
 	createCapability,
@@ -12,6 +13,8 @@ import {
 	startFake,
 	startServer,
 } from "../../../../test/support/test-server";
+
+const DAY_MS = 86_400_000;
 
 describe("Jellystat v1", () => {
 	it("reports a server without keys as an authentication failure", async () => {
@@ -43,6 +46,17 @@ describe("Jellystat v1", () => {
 		await expect(streams).rejects.toMatchObject({
 			reason: "upstreamUnreachable",
 		});
+	});
+
+	it("derives the same growth whether or not deleted titles are archived", async () => {
+		const jellystat = await startFake(createJellystatFake);
+		const movies = generateMovies(250, Date.now() - DAY_MS, DAY_MS);
+		jellystat.state.items = movies.slice(120);
+		const collection = createCapability(jellystat, "collection");
+		const expectedGrowth = await collection.getGrowth();
+		jellystat.state.archivedItems = movies.slice(0, 120);
+
+		expect(await collection.getGrowth()).toEqual(expectedGrowth);
 	});
 });
 

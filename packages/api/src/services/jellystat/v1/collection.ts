@@ -1,5 +1,5 @@
 import type { CollectionLibrary } from "@palmrack/models";
-import { once } from "es-toolkit";
+import { clamp } from "es-toolkit";
 import * as v from "valibot";
 import type { CollectionCapability } from "../../../capabilities";
 import { encodeJson } from "../../../http/encoding";
@@ -12,12 +12,16 @@ import { lenient, parseRows, rowsSchema } from "../../../http/service-response";
 import { utcTimeSchema } from "../../../http/utc-time-schema";
 import { deriveGrowth, type GrowthSource } from "../../media/derive-growth";
 import {
+	booleanOrFalse,
 	numberOrZero,
 	optionalNumber,
 	optionalText,
 	textSchema,
 } from "../../media/fields";
 import { toCollectionType } from "../../media-browser/item";
+
+const MIN_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = MIN_PAGE_SIZE * 32;
 
 const librarySchema = v.object({
 	Id: textSchema,
@@ -31,7 +35,9 @@ const sizesSchema = v.array(
 );
 const itemPageSchema = v.object({
 	pages: numberOrZero,
-	results: v.array(v.object({ DateCreated: lenient(utcTimeSchema) })),
+	results: v.array(
+		v.object({ DateCreated: lenient(utcTimeSchema), archived: booleanOrFalse }),
+	),
 });
 
 function toLibrary(
@@ -59,30 +65,46 @@ async function readOverview(http: HttpClient, options?: ReadOptions) {
 	return parseRows(response.parse(rowsSchema), librarySchema, toLibrary);
 }
 
+/**
+ * The server lists a deleted title as `archived` and cannot filter on it, so its
+ * pages are read in order until the remaining titles cover the requested range.
+ */
 function toGrowthSource(
 	http: HttpClient,
-	libraryId: string,
+	library: CollectionLibrary,
 	options?: ReadOptions,
 ): GrowthSource {
-	const readPage = async (page: number, size: number) => {
+	const addedTimes: (number | undefined)[] = [];
+	let rowOffset = 0;
+	let hasNextPage = true;
+	const readNextPage = async () => {
+		// The size doubles, so `rowOffset` stays a multiple of it.
+		const size = clamp(rowOffset, MIN_PAGE_SIZE, MAX_PAGE_SIZE);
+		const page = rowOffset / size + 1;
 		const response = await http.read({
 			path: "/stats/getLibraryItemsWithStats",
 			query: { page, size, sort: "Date" },
-			body: encodeJson({ libraryid: libraryId }),
+			body: encodeJson({ libraryid: library.id }),
 			timeoutMs: LIBRARY_TIMEOUT_MS,
 			...options,
 		});
-		return response.parse(itemPageSchema);
+		const { pages, results } = response.parse(itemPageSchema);
+		addedTimes.push(
+			...results.filter((row) => !row.archived).map((row) => row.DateCreated),
+		);
+		rowOffset += size;
+		hasNextPage = page < pages;
 	};
-	// A reply has only a page count, which is the row count when the page size is 1.
-	const countRows = once(async () => (await readPage(1, 1)).pages);
 	return {
-		libraryId,
+		libraryId: library.id,
 		async readAddedTimes({ startIndex, limit }) {
-			const { results } = await readPage(startIndex / limit + 1, limit);
+			const endIndex = startIndex + limit;
+			while (hasNextPage && addedTimes.length < endIndex) {
+				await readNextPage();
+			}
 			return {
-				addedTimes: results.map((row) => row.DateCreated),
-				rowCount: await countRows(),
+				addedTimes: addedTimes.slice(startIndex, endIndex),
+				rowCount: library.groupCount ?? library.itemCount,
 			};
 		},
 	};
@@ -106,7 +128,9 @@ export function createV1Collection(http: HttpClient): CollectionCapability {
 		},
 		async getGrowth(previous, options) {
 			const { items } = await readOverview(http, options);
-			const sources = items.map(({ id }) => toGrowthSource(http, id, options));
+			const sources = items.map((library) =>
+				toGrowthSource(http, library, options),
+			);
 			return {
 				source: "derivedFromTitles",
 				...(await deriveGrowth(sources, previous)),
