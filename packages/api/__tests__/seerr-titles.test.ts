@@ -138,7 +138,8 @@ it("encodes a search term strictly enough for the request validator", async () =
 	);
 });
 
-async function readTrackedSeasons(seasons) {
+async function readTrackedSeasons(rows) {
+	const seasons = rows.map((row) => ({ episodeCount: 8, ...row }));
 	const { fake, mediaRequests } = await startRequestManager(createSeerrFake);
 	const media = getTmdbRef("Foxglove");
 	fake.intercept(
@@ -167,4 +168,10 @@ it("marks a season only in the quality that is available", async () => {
 	]);
 
 	expect(seasons).toMatchObject([{ isRequested: false, isRequested4k: true }]);
+});
+
+it("does not offer a season that has no episodes yet", async () => {
+	expect(
+		await readTrackedSeasons([{ seasonNumber: 1, episodeCount: 0 }]),
+	).toEqual([]);
 });

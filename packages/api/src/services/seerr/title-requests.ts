@@ -77,7 +77,9 @@ export function parseRequestableSeasons(
 	};
 	// Season 0 holds the specials, which the server drops from a request by default.
 	return seasons
-		.filter(({ seasonNumber }) => seasonNumber > 0)
+		.filter(
+			({ seasonNumber, episodeCount }) => seasonNumber > 0 && episodeCount > 0,
+		)
 		.map((season) => ({
 			...season,
 			isRequested: isRequested(season.seasonNumber, false),
