@@ -5,7 +5,7 @@ import { encodeJson } from "../../http/encoding";
 import type { HttpClient, ServiceRequest } from "../../http/service-request";
 import { lenient } from "../../http/service-response";
 import { TMDB_MEDIA_TYPES } from "../request-managers/fields";
-import { assertStillPending } from "../request-managers/request-guards";
+import { assertRequestStatus } from "../request-managers/request-guards";
 import { parseRequestId } from "./request-id";
 import { readRequest } from "./request-lookup";
 import { readSeasons } from "./title-reads";
@@ -53,7 +53,7 @@ async function sendDecision(
 	decision: "approve" | "deny",
 ): Promise<void> {
 	const { mediaType, rowId, is4k } = parseRequestId(requestId);
-	await assertStillPending(readRequest(http, requestId));
+	await assertRequestStatus(readRequest(http, requestId), "pending");
 	await sendCommand(http, {
 		method: decision === "deny" ? "PUT" : "POST",
 		path: `/api/v1/Request/${TYPE_SEGMENTS[mediaType]}/${decision}`,

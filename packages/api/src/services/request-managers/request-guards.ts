@@ -1,4 +1,4 @@
-import type { MediaRequest } from "@palmrack/models";
+import type { MediaRequest, MediaRequestStatus } from "@palmrack/models";
 import { ServiceError } from "../../service-error";
 
 /** A `catch` handler for a read that the caller can do without. An abort still propagates. */
@@ -9,14 +9,15 @@ export function ignoreServiceError(error: unknown): undefined {
 }
 
 /**
- * For a server that approves or declines in any state, and so would overwrite
+ * For a server that runs a command in any status, and so would overwrite
  * another client's decision. If `lookup` fails, the write reports the cause.
  */
-export async function assertStillPending(
+export async function assertRequestStatus(
 	lookup: Promise<MediaRequest>,
+	expectedStatus: MediaRequestStatus,
 ): Promise<void> {
 	const request = await lookup.catch(ignoreServiceError);
-	if (request && request.status !== "pending") {
+	if (request && request.status !== expectedStatus) {
 		throw new ServiceError("rejected", { reason: "alreadyHandled" });
 	}
 }

@@ -2,9 +2,9 @@ import type { MediaRequestsCapability } from "../../capabilities";
 import { encodeJson } from "../../http/encoding";
 import { readErrorMessage } from "../../http/response-error";
 import type { ServiceContext } from "../../service-definition";
-import { hasErrorReason, ServiceError } from "../../service-error";
+import { hasErrorReason } from "../../service-error";
 import { TMDB_MEDIA_TYPES } from "../request-managers/fields";
-import { ignoreServiceError } from "../request-managers/request-guards";
+import { assertRequestStatus } from "../request-managers/request-guards";
 import { matchesVersion } from "../server-version";
 import { getRequestPath, readRequest } from "./request-reads";
 
@@ -12,8 +12,6 @@ type RequestWrites = Pick<
 	MediaRequestsCapability,
 	"approveRequest" | "declineRequest" | "retryRequest" | "createRequest"
 >;
-
-type RequestCommand = "approve" | "decline" | "retry";
 
 async function isRequestDeleted(
 	context: ServiceContext,
@@ -27,33 +25,21 @@ async function isRequestDeleted(
 	}
 }
 
-/**
- * Before 3.5 the server runs a command in any status, and so would overwrite
- * another client's change. If the read fails, the write reports the cause.
- */
-async function assertCommandAllowed(
-	context: ServiceContext,
-	requestId: string,
-	command: RequestCommand,
-): Promise<void> {
-	if (matchesVersion(await context.getProbedStatus(), ">=3.5.0")) {
-		return;
-	}
-	const expectedStatus = command === "retry" ? "failed" : "pending";
-	const request = await readRequest(context, requestId).catch(
-		ignoreServiceError,
-	);
-	if (request && request.status !== expectedStatus) {
-		throw new ServiceError("rejected", { reason: "alreadyHandled" });
-	}
-}
-
 async function sendCommand(
 	context: ServiceContext,
 	requestId: string,
-	command: RequestCommand,
+	command: "approve" | "decline" | "retry",
 ): Promise<void> {
-	await assertCommandAllowed(context, requestId, command);
+	const isStatusCheckedByServer = matchesVersion(
+		await context.getProbedStatus(),
+		">=3.5.0",
+	);
+	if (!isStatusCheckedByServer) {
+		await assertRequestStatus(
+			readRequest(context, requestId),
+			command === "retry" ? "failed" : "pending",
+		);
+	}
 	const response = await context.http.write({
 		method: "POST",
 		path: `${getRequestPath(requestId)}/${command}`,
