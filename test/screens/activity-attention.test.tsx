@@ -21,6 +21,12 @@ function waitForRemoval(text) {
 	return waitFor(() => expect(screen.queryByText(text)).toBeNull());
 }
 
+it("gives an Unraid disk's free space in Unraid's decimal units", async () => {
+	await renderAttention("unraid");
+
+	expect(await screen.findByText(/^Only 840 GB left/)).toBeVisible();
+});
+
 describe("fixes", () => {
 	it("blocklists a stalled download after confirmation", async () => {
 		const { fake } = await renderAttention("radarr");

@@ -3,7 +3,7 @@ import {
 	type NasDisk,
 	type Problem,
 } from "@palmrack/models";
-import { formatBytes, joinFacts } from "@palmrack/utils";
+import { formatBytes, formatDecimalBytes, joinFacts } from "@palmrack/utils";
 import { t } from "i18next";
 import { describeDiskFaults, formatSlotName } from "../../labels/nas";
 import type { IconGlyph } from "../../primitives/icon";
@@ -58,7 +58,9 @@ export function describeServerProblem(
 					: problem.path,
 				status: t("attention.lowSpace"),
 				cause: t("attention.lowSpaceCause", {
-					size: formatBytes(problem.freeBytes),
+					size: problem.slotName
+						? formatDecimalBytes(problem.freeBytes)
+						: formatBytes(problem.freeBytes),
 				}),
 				tabId: problem.slotName && "disks",
 			};
