@@ -50,7 +50,7 @@ export function ValueAxis({
 /** Spreads `labels` from one end of the plot to the other. */
 export function TimeAxis({ labels }: { labels: string[] }) {
 	return (
-		<View style={styles.timeAxis}>
+		<View style={[styles.timeAxis, labels.length === 1 && styles.singleLabel]}>
 			{labels.map((label) => (
 				<AxisLabel key={label} text={label} />
 			))}
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		height: AXIS_LABEL_HEIGHT,
 	},
+	singleLabel: { justifyContent: "center" },
 	categoryAxis: { height: AXIS_LABEL_HEIGHT },
 	categoryLabel: {
 		position: "absolute",
