@@ -101,6 +101,35 @@ function toTable<Row>(
 	};
 }
 
+function listLibraryRows(state: TautulliState) {
+	return [
+		...mediaLibraries.map(({ id, name, itemType }) => {
+			const items = listLibraryItems(state, id);
+			return {
+				section_id: String(id),
+				section_name: name,
+				section_type: SECTION_TYPES[itemType],
+				count: String(
+					uniqBy(items, (item) => item.artist ?? item.group.id).length,
+				),
+				...(itemType !== "movie" && {
+					parent_count: String(
+						uniqBy(items, (item) => `${item.group.id}:${item.seasonNumber}`)
+							.length,
+					),
+					child_count: String(items.length),
+				}),
+			};
+		}),
+		{
+			section_id: "999999",
+			section_name: "Live TV",
+			section_type: "live",
+			count: "0",
+		},
+	];
+}
+
 export const readCommands: Record<string, Command> = {
 	get_tautulli_info: ({ version }) => ({ tautulli_version: `v${version}` }),
 
@@ -168,32 +197,8 @@ export const readCommands: Record<string, Command> = {
 		return { stat_id, rows: rows.slice(0, Number(stats_count)) };
 	},
 
-	get_libraries: (state) => [
-		...mediaLibraries.map(({ id, name, itemType }) => {
-			const items = listLibraryItems(state, id);
-			return {
-				section_id: String(id),
-				section_name: name,
-				section_type: SECTION_TYPES[itemType],
-				count: String(
-					uniqBy(items, (item) => item.artist ?? item.group.id).length,
-				),
-				...(itemType !== "movie" && {
-					parent_count: String(
-						uniqBy(items, (item) => `${item.group.id}:${item.seasonNumber}`)
-							.length,
-					),
-					child_count: String(items.length),
-				}),
-			};
-		}),
-		{
-			section_id: "999999",
-			section_name: "Live TV",
-			section_type: "live",
-			count: "0",
-		},
-	],
+	get_libraries: (state) =>
+		state.isPlexReachable ? listLibraryRows(state) : [],
 
 	get_library_media_info(state, query) {
 		const items = listLibraryItems(state, query.section_id);

@@ -16,6 +16,17 @@ it("reports that Plex is down instead of an empty list", async () => {
 	});
 });
 
+it("reports that Plex is down instead of an empty collection", async () => {
+	const tautulli = await startFake(createTautulliFake);
+	tautulli.state.isPlexReachable = false;
+
+	const libraries = createCapability(tautulli, "collection").listLibraries();
+
+	await expect(libraries).rejects.toMatchObject({
+		reason: "upstreamUnreachable",
+	});
+});
+
 it("reports a stop without Plex Pass as a missing subscription", async () => {
 	const tautulli = await startFake(createTautulliFake);
 	tautulli.state.hasPlexPass = false;

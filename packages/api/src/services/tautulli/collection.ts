@@ -16,6 +16,7 @@ import {
 	textSchema,
 } from "../media/fields";
 import { readCommand } from "./command";
+import { listStreams } from "./streams";
 
 /** Tautulli lists Live TV as a library, although it holds nothing. */
 const liveTvSchema = v.object({ section_type: v.literal("live") });
@@ -66,6 +67,10 @@ async function listLibraries(http: HttpClient, options?: ReadOptions) {
 		rowsSchema,
 		options,
 	);
+	// With Plex down, `get_libraries` succeeds with no rows, whereas `listStreams` throws.
+	if (rows.length === 0) {
+		await listStreams(http, options);
+	}
 	return parseRows(
 		rows.filter((row) => !v.is(liveTvSchema, row)),
 		librarySchema,

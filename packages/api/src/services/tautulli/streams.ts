@@ -1,6 +1,7 @@
-import type { Stream } from "@palmrack/models";
+import type { List, Stream } from "@palmrack/models";
 import * as v from "valibot";
 import type { StreamsCapability } from "../../capabilities";
+import type { HttpClient, ReadOptions } from "../../http/service-request";
 import { parseRows, rowsSchema } from "../../http/service-response";
 import type { ServiceContext } from "../../service-definition";
 import { ServiceError } from "../../service-error";
@@ -40,26 +41,31 @@ function toStream(
 	};
 }
 
+export async function listStreams(
+	http: HttpClient,
+	options?: ReadOptions,
+): Promise<List<Stream>> {
+	const { sessions } = await readCommand(
+		http,
+		{ cmd: "get_activity" },
+		activitySchema,
+		options,
+	);
+	// With Plex down, the command succeeds with `data: {}`.
+	if (!sessions) {
+		throw new ServiceError("rejected", {
+			reason: "upstreamUnreachable",
+			detail: "Plex",
+		});
+	}
+	return parseRows(sessions, sessionSchema, toStream);
+}
+
 export function createTautulliStreams({
 	http,
 }: ServiceContext): StreamsCapability {
 	return {
-		async listStreams(options) {
-			const { sessions } = await readCommand(
-				http,
-				{ cmd: "get_activity" },
-				activitySchema,
-				options,
-			);
-			// With Plex down, the command succeeds with `data: {}`.
-			if (!sessions) {
-				throw new ServiceError("rejected", {
-					reason: "upstreamUnreachable",
-					detail: "Plex",
-				});
-			}
-			return parseRows(sessions, sessionSchema, toStream);
-		},
+		listStreams: (options) => listStreams(http, options),
 		stopStream: (streamId, viewerMessage) =>
 			writeCommand(http, {
 				cmd: "terminate_session",
