@@ -1,6 +1,6 @@
 // The commands without side effects. Each returns the `data` of its reply.
 import { lightFormat } from "date-fns/lightFormat";
-import { mapValues, sumBy, uniqBy } from "es-toolkit";
+import { groupBy, mapValues, orderBy, sumBy, uniqBy } from "es-toolkit";
 import type { Request } from "express";
 import { type MediaItemType, mediaLibraries } from "../catalog/media-items";
 import {
@@ -101,6 +101,26 @@ function toTable<Row>(
 	};
 }
 
+/** Music is ranked by track artist, so the artists of one compilation have the same id. */
+function rankTopTitles(
+	plays: MediaPlay[],
+	dayCount: number,
+	type?: MediaItemType,
+) {
+	if (type !== "track") {
+		return rankTitles(plays, dayCount, type);
+	}
+	const playsByArtist = groupBy(plays, ({ item }) => item.artist ?? "");
+	const artists = Object.entries(playsByArtist).flatMap(
+		([name, artistPlays]) => {
+			const albums = rankTitles(artistPlays, dayCount, type);
+			const playCount = sumBy(albums, (album) => album.playCount);
+			return albums[0] ? [{ id: albums[0].id, name, playCount }] : [];
+		},
+	);
+	return orderBy(artists, ["playCount"], ["desc"]);
+}
+
 function listLibraryRows(state: TautulliState) {
 	return [
 		...mediaLibraries.map(({ id, name, itemType }) => {
@@ -184,7 +204,7 @@ export const readCommands: Record<string, Command> = {
 							total_plays: playCount,
 						}),
 					)
-				: rankTitles(
+				: rankTopTitles(
 						plays,
 						Number(time_range),
 						TYPES_BY_STAT_ID[String(stat_id)],

@@ -1,3 +1,4 @@
+import assert from "node:assert";
 import { describe, expect, it } from "vitest";
 import { createTautulliFake } from "../../../../test/fake-server/tautulli";
 import { createCapability } from "../../../../test/support/media-services";
@@ -25,6 +26,23 @@ it("reports that Plex is down instead of an empty collection", async () => {
 	await expect(libraries).rejects.toMatchObject({
 		reason: "upstreamUnreachable",
 	});
+});
+
+it("gives each artist of a compilation its own ranking id", async () => {
+	const tautulli = await startFake(createTautulliFake);
+	const play = tautulli.state.plays.find(({ item }) => item.type === "track");
+	assert(play);
+	tautulli.state.plays = ["First Artist", "Second Artist"].map((artist) => ({
+		...play,
+		item: { ...play.item, artist },
+	}));
+
+	const { topTitles } = await createCapability(
+		tautulli,
+		"playbackStats",
+	).getStats(30);
+
+	expect(new Set(topTitles.map(({ id }) => id)).size).toBe(2);
 });
 
 it("reports a stop without Plex Pass as a missing subscription", async () => {

@@ -95,7 +95,8 @@ async function readRankings(
 	]);
 	return {
 		topTitles: parseRows(titleRows.flat(), titleRowSchema, (row) => ({
-			id: row.rating_key,
+			// Track artists share the `rating_key` of their album artist, such as "Various Artists".
+			id: `${row.rating_key}/${row.title}`,
 			name: row.title,
 			playCount: row.total_plays,
 			artwork: getPosterPath(row.thumb),
