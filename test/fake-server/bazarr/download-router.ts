@@ -1,19 +1,18 @@
 import { isEqual } from "es-toolkit";
 import { type Request, type Response, Router } from "express";
 import { hashSeed, pickInteger, pickItem } from "../random";
-import {
-	type BazarrState,
-	type FakeHistoryRow,
-	type FakeJob,
-	type FakeVideo,
-	LANGUAGES,
-} from "./state";
+import type { BazarrState, FakeHistoryRow, FakeJob, FakeVideo } from "./state";
 
 const RELEASE_TAGS = [
 	"1080p.WEB-DL.H.264-TIDE",
 	"1080p.BluRay.x264-FORGE",
 	"720p.HDTV.x264-ORBIT",
 ];
+const REGIONAL_TAGS: Record<string, string> = {
+	ea: "es-MX",
+	pb: "pt-BR",
+	zt: "zh-TW",
+};
 
 type Fields = Record<string, string>;
 
@@ -32,7 +31,7 @@ function saveSubtitles(
 }
 
 function searchProviders(state: BazarrState, video: FakeVideo) {
-	const rows = LANGUAGES.flatMap((language) =>
+	const rows = state.languages.flatMap((language) =>
 		state.providers.map((provider) => {
 			const id = hashSeed(
 				`${video.route}:${video.id}:${language.code2}:${provider}`,
@@ -44,7 +43,7 @@ function searchProviders(state: BazarrState, video: FakeVideo) {
 				subtitle: id,
 				provider,
 				score,
-				language: language.code2,
+				language: REGIONAL_TAGS[language.code2] ?? language.code2,
 				forced: formatPythonBoolean(language.forced),
 				hearing_impaired: formatPythonBoolean(language.hi),
 				original_format: "False",
@@ -79,7 +78,7 @@ function downloadBestMatch(
 	fields: Fields,
 ): undefined {
 	const [provider] = state.providers;
-	const language = LANGUAGES.find(
+	const language = state.languages.find(
 		({ code2, forced, hi }) =>
 			code2 === fields.language &&
 			formatPythonBoolean(forced) === fields.forced &&

@@ -2,7 +2,7 @@ import { Router } from "express";
 import type { FakeLogin, FakeService } from "../fake-service";
 import { createDownloadRouter } from "./download-router";
 import { createListRouter } from "./list-router";
-import { type BazarrState, createBazarrState, LANGUAGES } from "./state";
+import { type BazarrState, createBazarrState } from "./state";
 
 /** Serves the `system` routes, and guards all later routes. */
 function createSystemRouter(state: BazarrState, apiKey: string): Router {
@@ -32,7 +32,7 @@ function createSystemRouter(state: BazarrState, apiKey: string): Router {
 	});
 	router.get("/system/languages", (_request, response) => {
 		response.json(
-			LANGUAGES.map(({ name, code2, code3 }) => ({
+			state.languages.map(({ name, code2, code3 }) => ({
 				name,
 				code2,
 				code3,

@@ -48,6 +48,7 @@ export interface FakeJob {
 export interface BazarrState {
 	version: string;
 	health: { object: string; issue: string }[];
+	languages: FakeLanguage[];
 	videos: FakeVideo[];
 	history: FakeHistoryRow[];
 	/** Search results by id. Clear it to expire them. */
@@ -152,6 +153,7 @@ export function createBazarrState(login: FakeLogin): BazarrState {
 					"This Radarr root directory does not seem to be accessible by Bazarr.",
 			},
 		],
+		languages: [...LANGUAGES],
 		videos,
 		history: createHistory(videos),
 		candidateCache: new Map(),

@@ -37,6 +37,18 @@ describe("Bazarr manual search", () => {
 		});
 	});
 
+	it("names the language of a result with a regional tag", async () => {
+		const { fake, subtitles, target } = await startWithSearchResults();
+		const name = "Portuguese (Brazil)";
+		fake.state.languages = [
+			{ name, code2: "pb", code3: "pob", forced: false, hi: false },
+		];
+
+		const { language } = getFirstItem(await subtitles.searchCandidates(target));
+
+		expect(language).toMatchObject({ code: "pb", name });
+	});
+
 	it("reports an error body that is a bare string", async () => {
 		const { subtitles } = await startBazarr();
 

@@ -40,6 +40,13 @@ const PROVIDER_NAMES: Record<string, string> = {
 	whisperai: "Whisper",
 };
 
+/** A search result has a regional tag where the other routes have a code of Bazarr's own. */
+const LANGUAGE_CODES_BY_TAG: Record<string, string> = {
+	"es-MX": "ea",
+	"pt-BR": "pb",
+	"zh-TW": "zt",
+};
+
 /** The API has only the providers' lower-case ids. */
 export function toProviderName(providerId: string): string {
 	return PROVIDER_NAMES[providerId] ?? capitalize(providerId);
@@ -117,13 +124,14 @@ export function toCandidate(
 	row: v.InferOutput<typeof candidateRowSchema>,
 	languages: SubtitleLanguage[],
 ): SubtitleCandidate {
+	const code2 = LANGUAGE_CODES_BY_TAG[row.language] ?? row.language;
 	return {
 		id: row.subtitle,
 		providerId: row.provider,
 		providerName: toProviderName(row.provider),
 		language: toLanguage({
-			code2: row.language,
-			name: languages.find(({ code }) => code === row.language)?.name,
+			code2,
+			name: languages.find(({ code }) => code === code2)?.name,
 			forced: row.forced,
 			hi: row.hearing_impaired,
 		}),
