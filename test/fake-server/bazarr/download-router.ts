@@ -1,3 +1,4 @@
+import { satisfies } from "compare-versions";
 import { isEqual } from "es-toolkit";
 import { type Request, type Response, Router } from "express";
 import { hashSeed, pickInteger, pickItem } from "../random";
@@ -101,8 +102,9 @@ function runPendingJobs(state: BazarrState): void {
 	}
 	for (const job of state.jobs.filter(({ status }) => status === "pending")) {
 		const errorMessage = job.run();
-		job.status = errorMessage ? "failed" : "completed";
-		if (errorMessage) {
+		job.status = "completed";
+		if (errorMessage && satisfies(state.version, ">=1.6.3")) {
+			job.status = "failed";
 			job.job_name = `${job.job_name.replace("Manually downloading", "Failed to manually download")}: ${errorMessage}`;
 		}
 	}
@@ -131,10 +133,13 @@ export function createDownloadRouter(state: BazarrState): Router {
 			);
 			if (video) {
 				handler(video, fields, response);
-			} else {
+			} else if (request.method === "GET") {
 				response
 					.status(404)
 					.json(fields.episodeid ? "Episode not found" : "Movie not found");
+			} else {
+				// A write is accepted before its video is looked up.
+				response.status(204).end();
 			}
 		};
 

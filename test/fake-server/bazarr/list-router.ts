@@ -56,16 +56,14 @@ export function createListRouter(state: BazarrState): Router {
 		state.videos.filter((video) => video.route === route);
 
 	router.get("/:route/wanted", (request, response) => {
-		const id = request.query["episodeid[]"] ?? request.query["radarrid[]"];
-		const videos = listVideos(request.params.route)
-			.filter(isMissingSubtitles)
-			.filter((video) => !id || video.id === Number(id));
+		const videos = listVideos(request.params.route).filter(isMissingSubtitles);
 		response.json(paginate(videos.reverse().map(toMissingRow), request));
 	});
 	router.get("/:route/history", (request, response) => {
-		const rows = state.history.filter(
-			({ video }) => video.route === request.params.route,
-		);
+		const id = request.query.episodeid ?? request.query.radarrid;
+		const rows = state.history
+			.filter(({ video }) => video.route === request.params.route)
+			.filter(({ video }) => !id || video.id === Number(id));
 		response.json(paginate(rows.map(toHistoryRow), request));
 	});
 	router.get("/providers", (_request, response) => {

@@ -90,6 +90,17 @@ describe("Bazarr manual download", () => {
 		});
 	});
 
+	it("reports a failed download that 1.6.2 lists as completed", async () => {
+		const { fake, subtitles, target, candidate } =
+			await startWithSearchResults();
+		fake.state.version = "1.6.2";
+		fake.state.downloadError = "All providers are throttled";
+
+		await expect(
+			subtitles.downloadCandidate(target, candidate),
+		).rejects.toMatchObject({ code: "rejected" });
+	});
+
 	it("ignores the failure of an earlier download", async () => {
 		const { subtitles, target, candidate } = await startWithSearchResults();
 		await expect(
@@ -150,6 +161,16 @@ describe("Bazarr automatic search", () => {
 		const { fake, subtitles, target, language } =
 			await startWithSearchResults();
 		fake.state.providers = [];
+
+		expect(await subtitles.downloadBestMatch(target, language)).toBe(
+			"notFound",
+		);
+	});
+
+	it("finds nothing for a movie that was removed after it was listed", async () => {
+		const { fake, subtitles, target, language } =
+			await startWithSearchResults();
+		fake.state.videos = [];
 
 		expect(await subtitles.downloadBestMatch(target, language)).toBe(
 			"notFound",

@@ -1,5 +1,4 @@
 import type { SubtitleLanguage, SubtitleTarget } from "@palmrack/models";
-import { isEqual } from "es-toolkit";
 import type { SubtitlesCapability } from "../../capabilities";
 import { encodeForm } from "../../http/encoding";
 import {
@@ -8,14 +7,11 @@ import {
 	type ReadOptions,
 } from "../../http/service-request";
 import { parseRows } from "../../http/service-response";
+import { ServiceError } from "../../service-error";
 import { waitForJob } from "./jobs";
-import { parseLanguages, toCandidate, toMissingSubtitles } from "./mappers";
+import { parseLanguages, toCandidate } from "./mappers";
 import { getFileId, getTargetFields, ROUTE_NAMES } from "./routes";
-import {
-	candidateRowSchema,
-	listResponseSchema,
-	missingRowSchema,
-} from "./schemas";
+import { candidateRowSchema, listResponseSchema } from "./schemas";
 
 const MANUAL_JOB_PATTERN = /manually download/i;
 const AUTOMATIC_JOB_PATTERN = /^Search(ing|ed) (subtitles$|[A-Z:]+ for )/;
@@ -44,24 +40,17 @@ async function listLanguages(
 	return Array.isArray(rows) ? parseLanguages(rows) : [];
 }
 
-async function isLanguageMissing(
+/** A job can complete without saving subtitles. Only a new history row shows that it saved them. */
+async function countHistoryRows(
 	http: HttpClient,
 	target: SubtitleTarget,
-	language: SubtitleLanguage,
-): Promise<boolean> {
+): Promise<number> {
 	const names = ROUTE_NAMES[target.mediaType];
 	const response = await http.read({
-		path: `/api/${names.files}/wanted`,
-		query: { [`${names.fileId}[]`]: getFileId(target) },
+		path: `/api/${names.files}/history`,
+		query: { [names.fileId]: getFileId(target) },
 	});
-	const { items } = parseRows(
-		response.parse(listResponseSchema).data,
-		missingRowSchema,
-		toMissingSubtitles,
-	);
-	return items
-		.flatMap((item) => item.languages)
-		.some((missingLanguage) => isEqual(missingLanguage, language));
+	return response.parse(listResponseSchema).data.length;
 }
 
 export function createDownloadMethods(
@@ -92,6 +81,7 @@ export function createDownloadMethods(
 			);
 		},
 		async downloadCandidate(target, candidate) {
+			const previousRowCount = await countHistoryRows(http, target);
 			await http.write({
 				path: `/api/providers/${ROUTE_NAMES[target.mediaType].files}`,
 				body: encodeForm({
@@ -103,11 +93,17 @@ export function createDownloadMethods(
 				}),
 				timeoutMs: RELEASE_SEARCH_TIMEOUT_MS,
 			});
-			return (await waitForJob(http, MANUAL_JOB_PATTERN))
-				? "downloaded"
-				: "queued";
+			if (!(await waitForJob(http, MANUAL_JOB_PATTERN))) {
+				return "queued";
+			}
+			// Before 1.6.3, the job of a failed download has the status "completed".
+			if ((await countHistoryRows(http, target)) <= previousRowCount) {
+				throw new ServiceError("rejected");
+			}
+			return "downloaded";
 		},
 		async downloadBestMatch(target, language) {
+			const previousRowCount = await countHistoryRows(http, target);
 			await http.write({
 				method: "PATCH",
 				path: `/api/${ROUTE_NAMES[target.mediaType].files}/subtitles`,
@@ -121,10 +117,9 @@ export function createDownloadMethods(
 			if (!(await waitForJob(http, AUTOMATIC_JOB_PATTERN))) {
 				return "queued";
 			}
-			// The job also completes when it finds nothing.
-			return (await isLanguageMissing(http, target, language))
-				? "notFound"
-				: "downloaded";
+			return (await countHistoryRows(http, target)) > previousRowCount
+				? "downloaded"
+				: "notFound";
 		},
 		async startMissingSearch(mediaType) {
 			const response = await http.write({
