@@ -48,6 +48,15 @@ it("treats HTTP 200 with result false as a failure", async () => {
 	});
 });
 
+it("treats an album denial with result false as a success", async () => {
+	const { fake, mediaRequests } = await startRequestManager(createOmbiFake);
+	getRow(fake.state, "Blue Hour").approval = createApproval("pending");
+
+	await expect(
+		mediaRequests.declineRequest("album-1"),
+	).resolves.toBeUndefined();
+});
+
 it("treats the 204 of a cancelled command as a failure", async () => {
 	const { fake, mediaRequests } = await startRequestManager(createOmbiFake);
 	const { id } = await getRequestByTitle(mediaRequests, "Aurora Freight");

@@ -61,6 +61,14 @@ function updateApproval(
 	if (approval) {
 		Object.assign(approval, changes);
 	}
+	if (type === "album" && changes.denied) {
+		// The server saves the denial and leaves `result` at its default.
+		return {
+			...toSuccess(0),
+			result: false,
+			message: "Request successfully deleted",
+		};
+	}
 	const isDelivered = type === "movie" && changes.approved;
 	return isDelivered && state.deliveryError
 		? toFailure(state.deliveryError)

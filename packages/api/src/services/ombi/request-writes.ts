@@ -11,6 +11,8 @@ import { readRequest } from "./request-lookup";
 import { readSeasons } from "./title-reads";
 
 const TYPE_SEGMENTS = { ...TMDB_MEDIA_TYPES, album: "music" };
+/** The message of a saved denial. For an album it arrives with `result: false`. */
+const DENIAL_SAVED_MESSAGE = "Request successfully deleted";
 
 const resultSchema = v.object({
 	result: v.boolean(),
@@ -39,7 +41,7 @@ async function sendCommand(
 ): Promise<void> {
 	const response = await http.write(request);
 	const outcome = response.parse(resultSchema);
-	if (!outcome.result) {
+	if (!outcome.result && outcome.message !== DENIAL_SAVED_MESSAGE) {
 		throw response.toError("rejected", {
 			reason: getErrorReason(outcome),
 			detail: outcome.errorMessage || outcome.message,
