@@ -129,8 +129,7 @@ function createSeriesRequest(
 		.map(({ seasonNumber }) => seasonNumber);
 	if (seasonNumbers.length === 0) {
 		return toFailure(
-			"We already have episodes requested from this series",
-			"EpisodesAlreadyRequested",
+			`We already have episodes requested from series ${media.title}`,
 		);
 	}
 	return toSuccess(

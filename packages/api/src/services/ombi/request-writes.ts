@@ -25,7 +25,11 @@ function getErrorReason({
 	errorCode,
 	errorMessage,
 }: v.InferOutput<typeof resultSchema>): ServiceErrorReason | undefined {
-	if (errorCode?.endsWith("AlreadyRequested")) {
+	// A TV request that fails a rule has the rule's message and no `errorCode`.
+	if (
+		errorCode?.endsWith("AlreadyRequested") ||
+		errorMessage?.startsWith("We already have episodes requested")
+	) {
 		return "duplicate";
 	}
 	// A deleted movie request has this message and no `errorCode`.
