@@ -26,13 +26,22 @@ const IDLE_SESSION = {
 	PlayState: { IsPaused: false },
 };
 
+/** Jellyfin runs one refresh at a time and queues the others. */
+function getRefreshStatus({ scans }: MediaServerState, libraryId: number) {
+	if (!scans.has(libraryId)) {
+		return "Idle";
+	}
+	const [activeLibraryId] = scans.keys();
+	return libraryId === activeLibraryId ? "Active" : "Queued";
+}
+
 export function listVirtualFolders(state: MediaServerState) {
 	return [
 		...mediaLibraries.map(({ id, name, itemType }) => ({
 			ItemId: toGuid(id),
 			Name: name,
 			CollectionType: COLLECTION_TYPES[itemType],
-			RefreshStatus: state.scans.has(id) ? "Active" : "Idle",
+			RefreshStatus: getRefreshStatus(state, id),
 		})),
 		{ ItemId: toGuid(99), Name: "Collections", CollectionType: "boxsets" },
 	];

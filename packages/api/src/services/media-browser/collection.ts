@@ -117,7 +117,8 @@ export function createMediaBrowserCollection(
 			id: row.ItemId,
 			name: row.Name,
 			type: toCollectionType(row.CollectionType),
-			isScanning: row.RefreshStatus === "Active",
+			isScanning:
+				row.RefreshStatus === "Active" || row.RefreshStatus === "Queued",
 		}));
 	}
 
