@@ -38,7 +38,8 @@ const ITEM_TYPES: Record<
 	},
 };
 /** A season arrives as many episodes, of which only the newest is listed. */
-const RECENT_ROW_COUNT = RECENTLY_ADDED_COUNT * 5;
+const MIN_RECENT_ROW_COUNT = RECENTLY_ADDED_COUNT * 5;
+const MAX_RECENT_ROW_COUNT = MIN_RECENT_ROW_COUNT * 8;
 
 const pageSchema = v.object({
 	Items: rowsSchema,
@@ -103,6 +104,34 @@ export function createMediaBrowserCollection(
 			},
 			{ timeoutMs: LIBRARY_TIMEOUT_MS, ...options },
 		);
+	}
+
+	/** Returns the newest row of each title. One series can fill a page, so further pages double the row count. */
+	async function readRecentTitleRows(options?: ReadOptions) {
+		const rows: unknown[] = [];
+		while (true) {
+			const limit = Math.max(rows.length, MIN_RECENT_ROW_COUNT);
+			const page = await readNewestItems(
+				{
+					includeItemTypes: "Movie,Episode,MusicAlbum",
+					startIndex: rows.length,
+					limit,
+				},
+				options,
+			);
+			rows.push(...page.Items);
+			const { items, skippedCount } = parseRows(
+				rows,
+				recentRowSchema,
+				(row) => row,
+			);
+			const titleRows = uniqBy(items, (row) => row.SeriesId ?? row.Id);
+			const isLastPage =
+				page.Items.length < limit || rows.length >= MAX_RECENT_ROW_COUNT;
+			if (isLastPage || titleRows.length >= RECENTLY_ADDED_COUNT) {
+				return { titleRows, skippedCount };
+			}
+		}
 	}
 
 	async function listVirtualFolders(options?: ReadOptions) {
@@ -187,25 +216,12 @@ export function createMediaBrowserCollection(
 			};
 		},
 		async listRecentlyAdded(options) {
-			const page = await readNewestItems(
-				{
-					includeItemTypes: "Movie,Episode,MusicAlbum",
-					limit: RECENT_ROW_COUNT,
-				},
-				options,
-			);
-			const { items: rows, skippedCount } = parseRows(
-				page.Items,
-				recentRowSchema,
-				(row) => row,
-			);
-			const items = uniqBy(rows, (row) => row.SeriesId ?? row.Id)
-				.slice(0, RECENTLY_ADDED_COUNT)
-				.map((row) => ({
-					id: row.Id,
-					addedAt: row.DateCreated,
-					...describeItem(row, (itemId) => getItemPosterPath(dialect, itemId)),
-				}));
+			const { titleRows, skippedCount } = await readRecentTitleRows(options);
+			const items = titleRows.slice(0, RECENTLY_ADDED_COUNT).map((row) => ({
+				id: row.Id,
+				addedAt: row.DateCreated,
+				...describeItem(row, (itemId) => getItemPosterPath(dialect, itemId)),
+			}));
 			return { items, skippedCount };
 		},
 		async scanLibrary(libraryId) {
