@@ -121,6 +121,16 @@ export function createJellyfinFake(
 	router.get("/Library/VirtualFolders", (_request, response) => {
 		response.json(listVirtualFolders(state));
 	});
+	router.post(
+		"/Sessions/:sessionId/Playing/Stop",
+		(request, response, next) => {
+			if (state.sessions.some(({ id }) => id === request.params.sessionId)) {
+				next();
+			} else {
+				response.status(404).type("text").send("Error processing request.");
+			}
+		},
+	);
 	router.use(createContentRouter(state, 204));
 
 	return {

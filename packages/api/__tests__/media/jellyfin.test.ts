@@ -39,3 +39,11 @@ it("fills the recently added list after the import of a long series", async () =
 
 	expect(recentlyAdded?.items).toHaveLength(RECENTLY_ADDED_COUNT);
 });
+
+it("reports the stop of a closed session as not found", async () => {
+	const jellyfin = await startFake(createJellyfinFake);
+
+	const stop = createCapability(jellyfin, "streams").stopStream?.("closed");
+
+	await expect(stop).rejects.toMatchObject({ reason: "notFound" });
+});

@@ -23,11 +23,15 @@ export function createMediaBrowserStreams(
 		},
 		async stopStream(streamId) {
 			// The server only forwards the command, and succeeds even if the player ignores it.
-			await http.write({
+			const response = await http.write({
 				path: `${pathPrefix}/Sessions/${encodeComponent(streamId)}/Playing/Stop`,
 				method: "POST",
+				acceptedStatuses: [404],
 				...stopParameters,
 			});
+			if (response.status === 404) {
+				throw response.toError("rejected", { reason: "notFound" });
+			}
 		},
 	};
 }
