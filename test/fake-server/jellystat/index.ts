@@ -17,6 +17,7 @@ export function createJellystatFake(
 		apiKeys: [login.secret],
 		isJellyfinReachable: true,
 		archivedItems: [],
+		archivedLibraryIds: [],
 	};
 	return {
 		kind: "jellystat",

@@ -43,6 +43,8 @@ export interface JellystatState extends MediaServerState {
 	isJellyfinReachable: boolean;
 	/** Items that were deleted in Jellyfin, which v1 lists but does not count. */
 	archivedItems: MediaItem[];
+	/** Libraries that were deleted in Jellyfin, which v2 still lists. */
+	archivedLibraryIds: number[];
 }
 
 function requireKey(state: JellystatState): RequestHandler {

@@ -71,6 +71,7 @@ function listLibraries(state: JellystatState) {
 			id: toGuid(id),
 			name,
 			type: LIBRARY_TYPES[itemType],
+			archived: state.archivedLibraryIds.includes(id),
 			size: sumSizeBytes(items),
 			typeCounts: Object.entries(countsByType).map(([type, count]) => ({
 				type,

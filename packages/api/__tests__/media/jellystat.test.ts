@@ -79,6 +79,22 @@ describe("Jellystat v2", () => {
 		expect(growth.source).toBe("recorded");
 	});
 
+	it("omits a library that was deleted in Jellyfin", async () => {
+		const jellystat = await startFake(createJellystatV2Fake);
+		jellystat.state.archivedLibraryIds = [2];
+
+		const { items } = await createCapability(
+			jellystat,
+			"collection",
+		).listLibraries();
+
+		expect(items.map(({ name }) => name)).toEqual([
+			"Movies",
+			"Music",
+			"Kids TV",
+		]);
+	});
+
 	it("sends custom headers in the WebSocket handshake", async () => {
 		const jellystat = await startRecordingHandshakes();
 		const headers = [{ key: "X-Proxy", value: "allowed" }];

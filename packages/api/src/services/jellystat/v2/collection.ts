@@ -18,6 +18,8 @@ const MAX_LIBRARY_COUNT = 1_000;
 const GROUP_TYPES = ["Series", "MusicAlbum"];
 const CONTAINER_TYPES = [...GROUP_TYPES, "Season", "Folder"];
 
+/** A library that was deleted on the media server stays in the list. */
+const archivedLibrarySchema = v.object({ archived: v.literal(true) });
 const librarySchema = v.object({
 	id: textSchema,
 	name: textSchema,
@@ -59,7 +61,8 @@ export function createV2Collection(http: HttpClient): CollectionCapability {
 				{ page: 1, pageSize: MAX_LIBRARY_COUNT },
 				pageSchema,
 			);
-			return parseRows(data, librarySchema, toLibrary);
+			const rows = data.filter((row) => !v.is(archivedLibrarySchema, row));
+			return parseRows(rows, librarySchema, toLibrary);
 		},
 		async getGrowth(_previous, options) {
 			const server = await getServerScope(http, options);
