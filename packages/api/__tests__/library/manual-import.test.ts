@@ -136,6 +136,18 @@ it("fails with the message of a failed command", async () => {
 	).rejects.toMatchObject({ code: "rejected", detail: "Disk full" });
 });
 
+it.each(Object.entries(libraryFakes))(
+	"%s fails when the command completes without importing one of the files",
+	async (_kind, createFake) => {
+		const { library, download, files } = await startImport(createFake);
+		download.unreadablePaths = files.slice(0, 1).map(({ id }) => id);
+
+		await expect(
+			library.importFiles(download.downloadId, files),
+		).rejects.toMatchObject({ code: "rejected" });
+	},
+);
+
 it("reports an accepted import as incomplete when its progress cannot be read", async () => {
 	const { fake, library, download, files } = await startImport(
 		libraryFakes.radarr,

@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { Router } from "express";
 import type { FakeDialect } from "./dialect";
-import { importDownload, toReportedDownloadId } from "./downloads";
+import { importDownload, importFiles, toReportedDownloadId } from "./downloads";
 import { sendError, toQualityModel } from "./resources";
 import type {
 	EntryLocation,
@@ -62,11 +62,17 @@ function runManualImport(
 			message: "Object reference not set to an instance of an object.",
 		};
 	}
-	importDownload(
-		state,
-		download,
-		files.flatMap((file) => dialect.selectLocations(state, file)),
+	const readableFiles = files.filter(
+		({ path }) => !download.unreadablePaths?.includes(String(path)),
 	);
+	const locations = readableFiles.flatMap((file) =>
+		dialect.selectLocations(state, file),
+	);
+	if (readableFiles.length === files.length) {
+		importDownload(state, download, locations);
+	} else {
+		importFiles(state, download, locations);
+	}
 	return { status: "completed" };
 }
 

@@ -54,8 +54,8 @@ export function removeDownload(
 	state.queue = state.queue.filter((candidate) => candidate !== download);
 }
 
-/** Gives each of `locations` a file from `download`, which then leaves the queue. */
-export function importDownload(
+/** Gives each of `locations` a file from `download`, which stays in the queue. */
+export function importFiles(
 	state: LibraryState,
 	download: FakeDownload,
 	locations: EntryLocation[],
@@ -67,6 +67,15 @@ export function importDownload(
 		};
 	}
 	recordHistory(state, "imported", { ...download, locations });
+}
+
+/** Gives each of `locations` a file from `download`, which then leaves the queue. */
+export function importDownload(
+	state: LibraryState,
+	download: FakeDownload,
+	locations: EntryLocation[],
+): void {
+	importFiles(state, download, locations);
 	removeDownload(state, download);
 	state.downloadListener?.onImport({ ...download, locations });
 }

@@ -18,6 +18,9 @@ import {
 /** A row's id is its download's id times this, plus its index. */
 const ROW_ID_FACTOR = 1000;
 
+/** The history filter takes these integers, although a row reports its `eventType` as a string. */
+const EVENT_TYPE_IDS = { grabbed: 1, imported: 3, failed: 4 };
+
 const STATE_FIELDS: Record<FakeDownload["state"], Fields> = {
 	downloading: { status: "downloading" },
 	queued: { status: "queued", timeleft: undefined },
@@ -92,8 +95,12 @@ function listHistoryRows(
 	};
 	const events = state.history
 		.map((event, index) => ({ ...event, id: index + 1 }))
-		.filter(({ location }) =>
-			matchesId(query[`${dialect.itemName}Ids`], location.item.id),
+		.filter(
+			({ location, type, downloadId }) =>
+				matchesId(query[`${dialect.itemName}Ids`], location.item.id) &&
+				matchesId(query.eventType, EVENT_TYPE_IDS[type]) &&
+				(!query.downloadId ||
+					query.downloadId === toReportedDownloadId(downloadId)),
 		);
 	return orderBy(events, ["occurredAt", "id"], ["desc"]).map((event) => ({
 		...dialect.toSubjectFields(event.location, query),

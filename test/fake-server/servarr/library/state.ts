@@ -58,6 +58,8 @@ export interface FakeDownload
 	quality: string;
 	/** Empty when the manager could not match the download. */
 	locations: EntryLocation[];
+	/** Files that a manual import fails to move. Its command still completes. */
+	unreadablePaths?: string[];
 	addedAt: number;
 }
 

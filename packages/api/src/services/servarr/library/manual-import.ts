@@ -1,8 +1,9 @@
 import type { ImportCandidate, LibraryQuality } from "@palmrack/models";
-import { orderBy, pick } from "es-toolkit";
+import { orderBy, pick, sumBy } from "es-toolkit";
 import * as v from "valibot";
 import type { LibraryCapability } from "../../../capabilities";
 import { lenient } from "../../../http/service-response";
+import { ServiceError } from "../../../service-error";
 import { runCommand } from "./commands";
 import type { LibraryDialect } from "./dialect";
 import {
@@ -16,6 +17,9 @@ import type { ManagerApi } from "./manager-api";
 
 /** The manager reads the media information of every file before it answers. */
 const SCAN_TIMEOUT_MS = 120_000;
+
+/** `DownloadFolderImported` in Sonarr and Radarr, and `TrackFileImported` in Lidarr. */
+const IMPORTED_EVENT_TYPE_ID = 3;
 
 const PARSED_FIELD_NAMES = [
 	"quality",
@@ -38,6 +42,8 @@ const qualityDefinitionSchema = v.object({
 });
 
 const qualityModelSchema = lenient(v.looseObject({}));
+
+const historyCountSchema = v.object({ totalRecords: v.number() });
 
 /** Keeps the parsed revision, which marks a proper or a repack. */
 function replaceQuality(
@@ -68,6 +74,22 @@ function createCandidateSchema({ schemas }: LibraryDialect) {
 			}),
 		),
 	);
+}
+
+/** The history has one event for each movie, episode or track imported from `downloadId`. */
+async function countImportEvents(
+	api: ManagerApi,
+	downloadId: string,
+): Promise<number> {
+	const { totalRecords } = await api.read(historyCountSchema, {
+		path: "/history",
+		query: {
+			downloadId: toManagerDownloadId(downloadId),
+			eventType: IMPORTED_EVENT_TYPE_ID,
+			pageSize: 1,
+		},
+	});
+	return totalRecords;
 }
 
 export function createImportOperations(
@@ -107,11 +129,22 @@ export function createImportOperations(
 					}),
 				),
 			);
-			return runCommand(api, {
+			const expectedEventCount =
+				(await countImportEvents(api, downloadId)) +
+				sumBy(candidates, ({ match }) => Math.max(1, match.entries.length));
+			const { isComplete } = await runCommand(api, {
 				name: "ManualImport",
 				importMode: "auto",
 				files,
 			});
+			// The command also completes when a file cannot be moved, such as on a full disk.
+			if (
+				isComplete &&
+				(await countImportEvents(api, downloadId)) < expectedEventCount
+			) {
+				throw new ServiceError("rejected");
+			}
+			return { isComplete };
 		},
 	} satisfies Partial<LibraryCapability>;
 }
