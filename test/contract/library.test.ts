@@ -91,8 +91,7 @@ async function callQueueWrites(library: LibraryCapability) {
 			match: { ...match, albumReleaseId: undefined },
 		},
 	]);
-	const { id } = getRow(await library.getQueue());
-	await library.removeQueueItem(id, {
+	await library.removeQueueItem(getRow(await library.getQueue()), {
 		shouldDeleteData: false,
 		shouldBlocklist: true,
 		shouldSearchAgain: true,

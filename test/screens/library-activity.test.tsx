@@ -67,6 +67,20 @@ describe("Queue", () => {
 		expect(screen.queryByText("Neon Monsoon")).toBeNull();
 	});
 
+	it("blocklists without a new search on request", async () => {
+		const { fake } = await renderLibrary("radarr", "?tab=queue");
+
+		await pressButton("Blocklist and Search Again");
+		await pressRole("checkbox", /^Delete it, and don't search/);
+		await answerConfirmation("Blocklist Release");
+
+		await waitFor(() =>
+			expect(
+				fake.requests.find(({ method }) => method === "DELETE").url,
+			).toContain("removeFromClient=true&blocklist=true&skipRedownload=true"),
+		);
+	});
+
 	it("blocklists a stalled download and deletes its data on request", async () => {
 		const { fake } = await renderLibrary("radarr", "?tab=queue");
 		const { downloadId, releaseName } = fake.state.queue[1];

@@ -31,6 +31,7 @@ export const serviceFailureSchema = v.object({
 			"notFound",
 			"expired",
 			"alreadyHandled",
+			"importIncomplete",
 			"unsupported",
 			"featureDisabled",
 			"csrfProtection",

@@ -158,17 +158,37 @@ describe("removeQueueItem", () => {
 			({ entryCount }) => entryCount > 1,
 		);
 
-		await library.removeQueueItem(pack.id, keepData);
+		await library.removeQueueItem(pack, keepData);
 
 		expect((await library.getQueue()).items).toHaveLength(1);
 		expect(fake.state).toMatchObject({ deletedDownloadIds: [], blocklist: [] });
+	});
+
+	it("blocklists a usenet download and keeps its data", async () => {
+		const { fake, library } = await startLibraryManager(radarr);
+		fake.state.queue = fake.state.queue.filter(
+			({ client }) => client === "sabnzbd",
+		);
+		const download = getRow(await library.getQueue());
+
+		await library.removeQueueItem(download, {
+			...keepData,
+			shouldBlocklist: true,
+			shouldSearchAgain: true,
+		});
+
+		expect(fake.state).toMatchObject({
+			queue: [],
+			deletedDownloadIds: [],
+			blocklist: [download.releaseTitle],
+		});
 	});
 
 	it("blocklists and deletes the data on request", async () => {
 		const { fake, library } = await startLibraryManager(radarr);
 		const download = getRow(await library.getQueue());
 
-		await library.removeQueueItem(download.id, {
+		await library.removeQueueItem(download, {
 			...keepData,
 			shouldDeleteData: true,
 			shouldBlocklist: true,

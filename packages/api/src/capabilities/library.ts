@@ -83,7 +83,7 @@ export interface LibraryCapability {
 
 	getQueue(options?: ReadOptions): Promise<List<LibraryQueueItem>>;
 	removeQueueItem(
-		queueItemId: string,
+		item: LibraryQueueItem,
 		options: QueueRemovalOptions,
 	): Promise<void>;
 	listImportCandidates(

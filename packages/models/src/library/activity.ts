@@ -51,7 +51,7 @@ export interface QueueRemovalOptions {
 	/** Deletes the download and its data from the download client. */
 	shouldDeleteData: boolean;
 	shouldBlocklist: boolean;
-	/** Searches for another release. It applies only with `shouldBlocklist`. */
+	/** Searches for another release. It applies only with `shouldBlocklist`, and can be false only with `shouldDeleteData`. */
 	shouldSearchAgain: boolean;
 }
 

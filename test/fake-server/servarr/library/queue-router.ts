@@ -147,7 +147,10 @@ export function createQueueRouter(
 			return;
 		}
 		removeDownload(state, download);
-		if (query.removeFromClient !== "false") {
+		// "Remove Failed" is on by default, and a usenet job can always be removed.
+		const isRemovedAsFailed =
+			query.blocklist === "true" && download.client === "sabnzbd";
+		if (query.removeFromClient !== "false" || isRemovedAsFailed) {
 			state.deletedDownloadIds.push(download.downloadId);
 			state.downloadListener?.onDelete(download);
 		}
@@ -156,6 +159,16 @@ export function createQueueRouter(
 			recordHistory(state, "failed", download);
 		}
 		response.end();
+	});
+	router.post("/history/failed/:id", ({ params }, response) => {
+		const event = state.history[Number(params.id) - 1];
+		if (!event) {
+			sendError(response, 404, "NotFound");
+			return;
+		}
+		state.blocklist.push(event.releaseName);
+		state.history.push({ ...event, type: "failed", occurredAt: Date.now() });
+		response.json({});
 	});
 	router.get("/history", ({ query }, response) => {
 		response.json(toPage(listHistoryRows(state, dialect, query), query));

@@ -62,13 +62,15 @@ function getRemovalOptions(
 				}),
 			),
 		],
-		mutate: ({ getCapability, checkedOptionIds }) =>
-			getCapability("library").removeQueueItem(item.id, {
+		mutate({ getCapability, checkedOptionIds }) {
+			const shouldSkipSearch = checkedOptionIds.includes(SKIP_SEARCH_OPTION_ID);
+			return getCapability("library").removeQueueItem(item, {
 				shouldBlocklist,
-				shouldDeleteData: checkedOptionIds.includes(DELETE_DATA_OPTION_ID),
-				shouldSearchAgain:
-					shouldBlocklist && !checkedOptionIds.includes(SKIP_SEARCH_OPTION_ID),
-			}),
+				shouldDeleteData:
+					shouldSkipSearch || checkedOptionIds.includes(DELETE_DATA_OPTION_ID),
+				shouldSearchAgain: shouldBlocklist && !shouldSkipSearch,
+			});
+		},
 	};
 }
 

@@ -6,6 +6,7 @@ import { lenient } from "../../../http/service-response";
 import { ServiceError } from "../../../service-error";
 import { runCommand } from "./commands";
 import type { LibraryDialect } from "./dialect";
+import { countImportEvents } from "./download-events";
 import {
 	countSchema,
 	idSchema,
@@ -17,9 +18,6 @@ import type { ManagerApi } from "./manager-api";
 
 /** The manager reads the media information of every file before it answers. */
 const SCAN_TIMEOUT_MS = 120_000;
-
-/** `DownloadFolderImported` in Sonarr and Radarr, and `TrackFileImported` in Lidarr. */
-const IMPORTED_EVENT_TYPE_ID = 3;
 
 const PARSED_FIELD_NAMES = [
 	"quality",
@@ -42,8 +40,6 @@ const qualityDefinitionSchema = v.object({
 });
 
 const qualityModelSchema = lenient(v.looseObject({}));
-
-const historyCountSchema = v.object({ totalRecords: v.number() });
 
 /** Keeps the parsed revision, which marks a proper or a repack. */
 function replaceQuality(
@@ -74,22 +70,6 @@ function createCandidateSchema({ schemas }: LibraryDialect) {
 			}),
 		),
 	);
-}
-
-/** The history has one event for each movie, episode or track imported from `downloadId`. */
-async function countImportEvents(
-	api: ManagerApi,
-	downloadId: string,
-): Promise<number> {
-	const { totalRecords } = await api.read(historyCountSchema, {
-		path: "/history",
-		query: {
-			downloadId: toManagerDownloadId(downloadId),
-			eventType: IMPORTED_EVENT_TYPE_ID,
-			pageSize: 1,
-		},
-	});
-	return totalRecords;
 }
 
 export function createImportOperations(
@@ -142,7 +122,7 @@ export function createImportOperations(
 				isComplete &&
 				(await countImportEvents(api, downloadId)) < expectedEventCount
 			) {
-				throw new ServiceError("rejected");
+				throw new ServiceError("rejected", { reason: "importIncomplete" });
 			}
 			return { isComplete };
 		},

@@ -3,6 +3,7 @@ import { sumBy, uniqBy } from "es-toolkit";
 import type { LibraryCapability } from "../../../capabilities";
 import { encodeComponent } from "../../../http/encoding";
 import type { LibraryDialect } from "./dialect";
+import { findGrabEventId } from "./download-events";
 import type { ManagerApi } from "./manager-api";
 import { createQueueItemSchema, groupQueueRows } from "./queue-rows";
 
@@ -45,17 +46,31 @@ export function createQueueOperations(
 				skippedCount: sumBy(pages, (page) => page.skippedCount),
 			};
 		},
-		async removeQueueItem(queueItemId, options) {
+		async removeQueueItem({ id, downloadId }, options) {
+			const { shouldBlocklist, shouldDeleteData, shouldSearchAgain } = options;
+			// With the manager's default "Remove Failed" setting, `blocklist` deletes the data despite
+			// `removeFromClient: false`. Marking the grab as failed blocklists it and keeps the data.
+			const grabEventId =
+				shouldBlocklist && !shouldDeleteData && downloadId
+					? await findGrabEventId(api, downloadId)
+					: undefined;
 			// Removing one row removes its whole download. `removeFromClient` defaults to true, so it is always sent.
 			await api.write({
 				method: "DELETE",
-				path: `/queue/${encodeComponent(queueItemId)}`,
+				path: `/queue/${encodeComponent(id)}`,
 				query: {
-					removeFromClient: options.shouldDeleteData,
-					blocklist: options.shouldBlocklist,
-					skipRedownload: !options.shouldSearchAgain,
+					removeFromClient: shouldDeleteData,
+					blocklist: shouldBlocklist && grabEventId === undefined,
+					skipRedownload: !shouldSearchAgain,
 				},
 			});
+			// This starts a search, which would reject its results while the download is in the queue.
+			if (grabEventId !== undefined) {
+				await api.write({
+					method: "POST",
+					path: `/history/failed/${grabEventId}`,
+				});
+			}
 		},
 	} satisfies Partial<LibraryCapability>;
 }
