@@ -120,7 +120,7 @@ describe("Statistics", () => {
 		await renderService(createTdarrFake, "statistics");
 
 		expect(
-			await screen.findByLabelText(/^Video Codecs, HEVC 4,335, H\.264 1,310/),
+			await screen.findByLabelText(/^Video codecs, HEVC 4,335, H\.264 1,310/),
 		).toBeOnTheScreen();
 	});
 });
