@@ -107,6 +107,20 @@ describe("on a library item", () => {
 		).toBeVisible();
 	});
 
+	it("shows an approval before the server answers", async () => {
+		const seerr = await startFake(fakeFactories.seerr);
+		seerr.state.requests.find(
+			({ media }) => media.title === "Low Orbit",
+		).status = "pending";
+		await renderMovie("Low Orbit", [seerr]);
+		await screen.findByLabelText(/^Approval: stuck/);
+		seerr.intercept(() => undefined);
+
+		await pressButton(/^Approve/);
+
+		expect(screen.getByLabelText("Approved: done")).toBeVisible();
+	});
+
 	it("has no stage of a service that is not configured", async () => {
 		await renderMovie("Low Orbit");
 

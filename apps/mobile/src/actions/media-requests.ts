@@ -50,7 +50,7 @@ function useStatusAction(
 		// One key for all three actions, so a request cannot be approved and declined at once.
 		key: ["changeRequestStatus", request.id],
 		getOptimisticUpdates: () =>
-			createStatusUpdates(connectionId, request.id, toStatus),
+			createStatusUpdates(connectionId, request, toStatus),
 		mutate: ({ getCapability }) => send(getCapability("mediaRequests")),
 		// Also after a failure: Ombi can report one for an approval that it has saved.
 		invalidates: [getRequestsRef(connectionId)],

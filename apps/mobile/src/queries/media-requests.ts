@@ -121,11 +121,11 @@ export function getRequestOptionsResource(
 /** Shows a request with `status` everywhere, and drops it from the lists that it no longer matches. */
 export function createStatusUpdates(
 	connectionId: string,
-	requestId: string,
+	changedRequest: MediaRequest,
 	status: MediaRequestStatus,
 ): OptimisticUpdate[] {
 	const applyStatus = (request: MediaRequest) =>
-		request.id === requestId ? { ...request, status } : request;
+		request.id === changedRequest.id ? { ...request, status } : request;
 	const listUpdates = FILTERS.flatMap((filter) => {
 		const resource = getRequestListResource(connectionId, filter);
 		const updateItems = (requests: MediaRequest[]) =>
@@ -138,10 +138,23 @@ export function createStatusUpdates(
 			createOptimisticUpdate(getFirstPageResource(resource), pagedUpdate.apply),
 		];
 	});
+	const media = getRequestTmdbRef(changedRequest);
+	const titleUpdates = media
+		? [
+				createOptimisticUpdate(
+					getTitleRequestsResource(connectionId, media),
+					(list) => ({
+						...list,
+						items: list.items.map(applyStatus),
+					}),
+				),
+			]
+		: [];
 	return [
 		...listUpdates,
+		...titleUpdates,
 		createOptimisticUpdate(
-			getRequestResource(connectionId, requestId),
+			getRequestResource(connectionId, changedRequest.id),
 			applyStatus,
 		),
 	];
