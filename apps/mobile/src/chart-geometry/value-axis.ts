@@ -5,7 +5,7 @@ import {
 	formatPercent,
 	formatSpeed,
 } from "@palmrack/utils";
-import { clamp } from "es-toolkit";
+import { clamp, range } from "es-toolkit";
 
 const MAX_INTERVAL_COUNT = 4;
 
@@ -62,9 +62,8 @@ export function computeValueAxis(values: number[], unit: ChartUnit) {
 		: 1;
 	const step =
 		computeTickStep(largestValue / divisor / MAX_INTERVAL_COUNT) * divisor;
-	const ticks = Array.from(
-		{ length: Math.ceil(largestValue / step) + 1 },
-		(_, index) => index * step,
+	const ticks = range(Math.ceil(largestValue / step) + 1).map(
+		(index) => index * step,
 	);
 	return { ticks, maxValue: Math.max(...ticks) };
 }

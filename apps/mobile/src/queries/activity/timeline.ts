@@ -19,6 +19,7 @@ import { connectionsAtom } from "@palmrack/state";
 import { maxBy } from "es-toolkit";
 import { useAtomValue } from "jotai";
 import { useConnectionsWith } from "../../hooks/use-connections";
+import { useMediaTraits } from "../../hooks/use-media-traits";
 import { useRuntime } from "../../runtime/runtime-context";
 import { getDownloadQueueResource } from "../downloads";
 import { getFirstPageResource } from "../first-page";
@@ -86,11 +87,11 @@ export function useRequestedTitle(request: MediaRequest) {
 /** Finds the newest request for `title`. Without a TMDB id, only each service's first page is searched. */
 export function useTitleRequest({ connectionId, item }: LibraryTitle) {
 	const instances = useLibraryInstances();
-	const mediaType = instances.find(({ id }) => id === connectionId)?.mediaType;
+	const { mediaType } = useMediaTraits(connectionId);
 	const { tmdbId } = item;
 	const states = useResources<List<MediaRequest>>(
 		useConnectionsWith("mediaRequests").map(({ id }) =>
-			tmdbId && mediaType && mediaType !== "artist"
+			tmdbId && mediaType !== "artist"
 				? getTitleRequestsResource(id, { mediaType, tmdbId })
 				: getFirstPageResource(getRequestListResource(id, "all")),
 		),
