@@ -4,7 +4,7 @@ import type {
 	GrowthPoint,
 } from "@palmrack/models";
 import { startOfDay } from "date-fns/startOfDay";
-import { sortBy } from "es-toolkit";
+import { clamp, sortBy } from "es-toolkit";
 
 const FIRST_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = FIRST_PAGE_SIZE * 32;
@@ -30,10 +30,18 @@ export interface GrowthSource {
 	): Promise<{ addedTimes: (number | undefined)[]; rowCount: number }>;
 }
 
-/** Reads pages of doubling size until one reaches `sinceAt`. */
+/** `startIndex` is 0 or the end of the previous range. The size doubles up to `MAX_PAGE_SIZE`. */
+export function getPageRange(startIndex: number): RowRange {
+	return {
+		startIndex,
+		limit: clamp(startIndex, FIRST_PAGE_SIZE, MAX_PAGE_SIZE),
+	};
+}
+
+/** Reads pages until one reaches `sinceAt`. */
 async function readAddedTimesSince(source: GrowthSource, sinceAt: number) {
 	const addedTimes: number[] = [];
-	let range: RowRange = { startIndex: 0, limit: FIRST_PAGE_SIZE };
+	let range = getPageRange(0);
 	while (true) {
 		const page = await source.readAddedTimes(range);
 		const now = Date.now();
@@ -43,8 +51,7 @@ async function readAddedTimesSince(source: GrowthSource, sinceAt: number) {
 			.filter((time) => time <= now);
 		const newTimes = validTimes.filter((time) => time > sinceAt);
 		addedTimes.push(...newTimes);
-		const startIndex = range.startIndex + range.limit;
-		range = { startIndex, limit: Math.min(startIndex, MAX_PAGE_SIZE) };
+		range = getPageRange(range.startIndex + range.limit);
 		const isLastPage =
 			page.addedTimes.length === 0 || range.startIndex >= page.rowCount;
 		if (isLastPage || newTimes.length < validTimes.length) {

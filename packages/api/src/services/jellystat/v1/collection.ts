@@ -1,5 +1,4 @@
 import type { CollectionLibrary } from "@palmrack/models";
-import { clamp } from "es-toolkit";
 import * as v from "valibot";
 import type { CollectionCapability } from "../../../capabilities";
 import { encodeJson } from "../../../http/encoding";
@@ -10,7 +9,11 @@ import {
 } from "../../../http/service-request";
 import { lenient, parseRows, rowsSchema } from "../../../http/service-response";
 import { utcTimeSchema } from "../../../http/utc-time-schema";
-import { deriveGrowth, type GrowthSource } from "../../media/derive-growth";
+import {
+	deriveGrowth,
+	type GrowthSource,
+	getPageRange,
+} from "../../media/derive-growth";
 import {
 	booleanOrFalse,
 	numberOrZero,
@@ -19,9 +22,6 @@ import {
 	textSchema,
 } from "../../media/fields";
 import { toCollectionType } from "../../media-browser/item";
-
-const MIN_PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = MIN_PAGE_SIZE * 32;
 
 const librarySchema = v.object({
 	Id: textSchema,
@@ -78,8 +78,7 @@ function toGrowthSource(
 	let rowOffset = 0;
 	let hasNextPage = true;
 	const readNextPage = async () => {
-		// The size doubles, so `rowOffset` stays a multiple of it.
-		const size = clamp(rowOffset, MIN_PAGE_SIZE, MAX_PAGE_SIZE);
+		const size = getPageRange(rowOffset).limit;
 		const page = rowOffset / size + 1;
 		const response = await http.read({
 			path: "/stats/getLibraryItemsWithStats",
