@@ -108,30 +108,26 @@ export function createMediaBrowserCollection(
 
 	/** Returns the newest row of each title. One series can fill a page, so further pages double the row count. */
 	async function readRecentTitleRows(options?: ReadOptions) {
-		const rows: unknown[] = [];
-		while (true) {
-			const limit = Math.max(rows.length, MIN_RECENT_ROW_COUNT);
-			const page = await readNewestItems(
-				{
-					includeItemTypes: "Movie,Episode,MusicAlbum",
-					startIndex: rows.length,
-					limit,
-				},
+		let titleRows: v.InferOutput<typeof recentRowSchema>[] = [];
+		let skippedCount = 0;
+		let startIndex = 0;
+		let hasNextPage = true;
+		while (hasNextPage && titleRows.length < RECENTLY_ADDED_COUNT) {
+			const limit = Math.max(startIndex, MIN_RECENT_ROW_COUNT);
+			const { Items: rows } = await readNewestItems(
+				{ includeItemTypes: "Movie,Episode,MusicAlbum", startIndex, limit },
 				options,
 			);
-			rows.push(...page.Items);
-			const { items, skippedCount } = parseRows(
-				rows,
-				recentRowSchema,
-				(row) => row,
+			const page = parseRows(rows, recentRowSchema, (row) => row);
+			titleRows = uniqBy(
+				[...titleRows, ...page.items],
+				(row) => row.SeriesId ?? row.Id,
 			);
-			const titleRows = uniqBy(items, (row) => row.SeriesId ?? row.Id);
-			const isLastPage =
-				page.Items.length < limit || rows.length >= MAX_RECENT_ROW_COUNT;
-			if (isLastPage || titleRows.length >= RECENTLY_ADDED_COUNT) {
-				return { titleRows, skippedCount };
-			}
+			skippedCount += page.skippedCount;
+			startIndex += rows.length;
+			hasNextPage = rows.length >= limit && startIndex < MAX_RECENT_ROW_COUNT;
 		}
+		return { titleRows, skippedCount };
 	}
 
 	async function listVirtualFolders(options?: ReadOptions) {
