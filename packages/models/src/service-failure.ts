@@ -31,7 +31,7 @@ export const serviceFailureSchema = v.object({
 			"notFound",
 			"expired",
 			"alreadyHandled",
-			"importIncomplete",
+			"importFailed",
 			"unsupported",
 			"featureDisabled",
 			"csrfProtection",

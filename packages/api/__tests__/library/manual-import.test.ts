@@ -144,7 +144,7 @@ it.each(Object.entries(libraryFakes))(
 
 		await expect(
 			library.importFiles(download.downloadId, files),
-		).rejects.toMatchObject({ reason: "importIncomplete" });
+		).rejects.toMatchObject({ reason: "importFailed" });
 	},
 );
 

@@ -122,7 +122,7 @@ export function createImportOperations(
 				isComplete &&
 				(await countImportEvents(api, downloadId)) < expectedEventCount
 			) {
-				throw new ServiceError("rejected", { reason: "importIncomplete" });
+				throw new ServiceError("rejected", { reason: "importFailed" });
 			}
 			return { isComplete };
 		},
