@@ -39,6 +39,12 @@ describe("findSubtitleLibrary", () => {
 	});
 
 	it("returns none when the only manager is disabled", () => {
-		expect(findMovieLibrary([{ ...radarr, enabled: false }])).toBeUndefined();
+		expect(
+			findSubtitleLibrary(
+				[{ ...sonarr, enabled: false }, bazarr],
+				bazarr.id,
+				"series",
+			),
+		).toBeUndefined();
 	});
 });
