@@ -19,7 +19,7 @@ export function toStreamProgress(
 
 /**
  * Some Plex players have no session id. Plex and Tautulli then still agree on
- * `sessionKey`, which each server counts from 1, and on `playerId`.
+ * `sessionKey`, which is unique only within one server, and on `playerId`.
  */
 export function toPlexStreamIdentity(
 	sessionId: string | undefined,
