@@ -1,5 +1,6 @@
+import { sheetAtom } from "@palmrack/mobile/src/runtime/overlays";
 import { connectionsAtom } from "@palmrack/state";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addFakeJob } from "../fake-server/download-client/state";
 import { createQbittorrentFake } from "../fake-server/qbittorrent";
 import { createRadarrFake } from "../fake-server/radarr";
@@ -265,4 +266,24 @@ it("opens a service's web app on the active host", async () => {
 	await pressMenuItem("Open Web App");
 
 	expect(dependencies.browser.openedUrls).toEqual([`${sabnzbd.url}/`]);
+});
+
+it("opens a sheet in the same render that removes the previous screen's sheet", async () => {
+	const { runtime } = await renderApp({
+		services: [await startFake(createSabnzbdFake)],
+	});
+	await pressButton("Services");
+	await pressButton("SABnzbd, Online");
+	const menuButton = await screen.findByRole("button", {
+		name: "More for SABnzbd",
+	});
+
+	await act(() => {
+		runtime.store.set(sheetAtom, undefined);
+		return fireEvent.press(menuButton);
+	});
+
+	expect(
+		await screen.findByRole("menuitem", { name: "Open Web App" }),
+	).toBeOnTheScreen();
 });

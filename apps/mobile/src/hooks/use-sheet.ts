@@ -1,3 +1,4 @@
+import { createId } from "@palmrack/state";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useEffect } from "react";
 import { Keyboard } from "react-native";
@@ -9,11 +10,7 @@ export function useSheet() {
 	return {
 		openSheet: (content: ReactNode) => {
 			Keyboard.dismiss();
-			setSheet((sheet) => ({
-				id: (sheet?.id ?? 0) + 1,
-				content,
-				isClosing: false,
-			}));
+			setSheet({ id: createId(), content, isClosing: false });
 		},
 		closeSheet: () => {
 			Keyboard.dismiss();

@@ -22,7 +22,8 @@ export interface PendingConfirmation extends Confirmation {
 }
 
 export interface OpenSheet {
-	id: number;
+	/** The React key. It is never reused, so a sheet cannot inherit the state of one that is closing. */
+	id: string;
 	content: ReactNode;
 	isClosing: boolean;
 }
